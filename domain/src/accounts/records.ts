@@ -1,0 +1,37 @@
+import type { Instant } from '../core/time';
+import type { Role } from './roles';
+
+export interface Organisation {
+  id: string;
+  name: string;
+  demo: boolean;
+  createdAt: Instant;
+}
+
+export interface User {
+  id: string;
+  /** Null, like the role, until the account creates or joins an organisation. */
+  orgId: string | null;
+  name: string;
+  email: string;
+  role: Role | null;
+  branchIds: string[];
+  pushTokens: string[];
+  active: boolean;
+}
+
+export interface Session {
+  accessToken: string;
+  refreshToken: string;
+  user: User;
+  organisation: Organisation | null;
+}
+
+/** Enough of a colleague to show a name or pick an assignee. */
+export interface Colleague {
+  id: string;
+  name: string;
+  role: Role;
+  branchIds: string[];
+  active: boolean;
+}

@@ -1,0 +1,59 @@
+import type { CalendarDate, Instant } from '../core/time';
+
+export type TaskState = 'pending' | 'in_progress' | 'done' | 'overdue';
+export const PRIORITIES = ['low', 'normal', 'high'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+export interface TaskStep {
+  id: string;
+  text: string;
+  done: boolean;
+  doneBy: string | null;
+  doneAt: Instant | null;
+  /** The device time of the tick or untick that won. */
+  editedAt?: Instant;
+  withdrawn?: boolean;
+}
+
+/** A task as stored. Its state depends on the time, so it is worked out on read. */
+export interface StoredTask {
+  id: string;
+  branchId: string;
+  /** The day of the plan that lists it. */
+  date: CalendarDate;
+  templateId: string | null;
+  assignmentId: string | null;
+  title: string;
+  description: string;
+  assigneeId: string | null;
+  priority: Priority;
+  startsAt: Instant | null;
+  dueAt: Instant;
+  steps: TaskStep[];
+  referenceKeys: string[];
+  proofRequired: boolean;
+  proofKeys: string[];
+  approvalRequired: boolean;
+  approval: 'pending' | 'approved' | 'sent_back' | null;
+  seenAt: Instant | null;
+  startedAt: Instant | null;
+  doneAt: Instant | null;
+  doneBy: string | null;
+  blockedReason: string | null;
+  /** Also set when a template edit withdraws the task. Done beats cancelled and excused. */
+  cancelledAt: Instant | null;
+  excusedAt: Instant | null;
+  /** On work that was sent back: its redo, which stands for both in counts and scores. */
+  redoId: string | null;
+  redoOfId: string | null;
+  /** On a redo: an earlier attempt was late, so this one cannot be on time. */
+  lateBefore: boolean;
+  /** The day it counts for in scores: its own date, or for a redo that of the first attempt. */
+  countedOn: CalendarDate;
+  createdBy: string | null;
+  createdAt: Instant;
+}
+
+export interface PlanTask extends StoredTask {
+  state: TaskState;
+}

@@ -1,0 +1,36 @@
+import { derivedId } from '../core/ids';
+import type { Instant } from '../core/time';
+import type { PlanTask, StoredTask, TaskState, TaskStep } from './records';
+
+/** Done beats overdue, and overdue beats in progress. */
+export function taskState(task: Pick<StoredTask, 'doneAt' | 'dueAt' | 'startedAt'>, now: Instant): TaskState {
+  if (task.doneAt) return 'done';
+  if (now > task.dueAt) return 'overdue';
+  return task.startedAt ? 'in_progress' : 'pending';
+}
+
+export const withState = <Task extends StoredTask>(task: Task, now: Instant): Task & Pick<PlanTask, 'state'> => ({
+  ...task,
+  state: taskState(task, now),
+});
+
+export const isOnTime = (task: Pick<StoredTask, 'doneAt' | 'dueAt' | 'lateBefore'>): boolean =>
+  task.doneAt !== null && task.doneAt <= task.dueAt && !task.lateBefore;
+
+/** Whether a task takes part in plan % and scores. The tasks table mirrors this in its `counted` column. */
+export const isCounted = (task: Pick<StoredTask, 'doneAt' | 'cancelledAt' | 'excusedAt' | 'redoId'>): boolean =>
+  task.redoId === null && (task.doneAt !== null || (task.cancelledAt === null && task.excusedAt === null));
+
+/** Null for a day with no tasks. Only a finished plan reads 100. */
+export const planPercent = (done: number, total: number): number | null =>
+  total === 0 ? null : Math.min(Math.round((100 * done) / total), done === total ? 100 : 99);
+
+/** Step ids derive from the task's, so a task made offline can be ticked offline. */
+export const freshSteps = (taskId: string, texts: readonly string[], firstPosition = 0): TaskStep[] =>
+  texts.map((text, index) => ({
+    id: derivedId(taskId, firstPosition + index),
+    text,
+    done: false,
+    doneBy: null,
+    doneAt: null,
+  }));
