@@ -1,0 +1,45 @@
+import { isolate, ORG_ID } from './migration';
+
+export const tasks = `
+  create table tasks (
+    id uuid primary key,
+    ${ORG_ID},
+    branch_id uuid not null,
+    date date not null,
+    template_id uuid,
+    assignment_id uuid,
+    title text not null,
+    description text not null default '',
+    assignee_id uuid,
+    priority text not null default 'normal',
+    starts_at timestamptz,
+    due_at timestamptz not null,
+    steps jsonb not null default '[]',
+    reference_keys text[] not null default '{}',
+    proof_required boolean not null default false,
+    proof_keys text[] not null default '{}',
+    approval_required boolean not null default false,
+    approval text,
+    seen_at timestamptz,
+    started_at timestamptz,
+    done_at timestamptz,
+    done_by uuid,
+    blocked_reason text,
+    cancelled_at timestamptz,
+    excused_at timestamptz,
+    redo_id uuid,
+    redo_of_id uuid,
+    late_before boolean not null default false,
+    counted_on date not null,
+    counted boolean not null generated always as
+      (redo_id is null and (done_at is not null or (cancelled_at is null and excused_at is null))) stored,
+    created_by uuid,
+    created_at timestamptz not null,
+    edited jsonb not null default '{}'
+  );
+  create index tasks_by_plan on tasks (branch_id, date);
+  create index tasks_by_assignment on tasks (assignment_id) where assignment_id is not null;
+  create index tasks_unfinished on tasks (org_id, due_at) where counted and done_at is null;
+
+  ${isolate('tasks')}
+`;

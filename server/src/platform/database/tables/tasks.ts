@@ -1,0 +1,19 @@
+import type { StoredTask } from '@branchline/domain/tasks/records';
+import type { GeneratedAlways } from 'kysely';
+import type { Editable, TableOf } from '../table';
+
+type Defaulted =
+  | 'description'
+  | 'priority'
+  | 'steps'
+  | 'referenceKeys'
+  | 'proofRequired'
+  | 'proofKeys'
+  | 'approvalRequired'
+  | 'lateBefore';
+
+declare module '../table' {
+  interface Tables {
+    tasks: TableOf<StoredTask, Defaulted, 'steps'> & Editable & { counted: GeneratedAlways<boolean> };
+  }
+}

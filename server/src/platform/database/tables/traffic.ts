@@ -1,0 +1,11 @@
+import type { Instant } from '@branchline/domain/core/time';
+import type { TrafficCount, TrafficDay } from '@branchline/domain/traffic/records';
+import type { TableOf } from '../table';
+
+declare module '../table' {
+  interface Tables {
+    trafficCounts: TableOf<TrafficCount> & { recordedAt: Instant };
+    /** Kept by a trigger on `trafficCounts`. */
+    trafficDays: TableOf<TrafficDay>;
+  }
+}
