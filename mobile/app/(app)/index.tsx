@@ -1,0 +1,1 @@
+export { BranchListScreen as default } from '@/src/features/branches/branch-list-screen';
