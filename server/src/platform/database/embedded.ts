@@ -60,7 +60,7 @@ export interface EmbeddedEngine {
 /** Starts the embedded database on a folder, or in memory for `null`. */
 export async function startEmbeddedEngine(folder: string | null): Promise<EmbeddedEngine> {
   const unlock = folder ? await lockFolder(folder) : undefined;
-  const worker = new Worker(builtPath('workers/embedded-database.js'), { workerData: { folder }, execArgv: [] });
+  const worker = new Worker(builtPath('workers/embedded-database.js'), { workerData: { folder } });
   await once(worker, 'message');
   return {
     openSocket: () => new WorkerSocket(worker),
