@@ -16,7 +16,11 @@ test('old write receipts go and recent ones stay', async () => {
 });
 
 test.runIf(embedded)('the embedded database learns the size of a table that grew', async () => {
-  await insertMany(db, 'writeReceipts', Array.from({ length: 1000 }, () => receipt(server.services.now())));
+  await insertMany(
+    db,
+    'writeReceipts',
+    Array.from({ length: 1000 }, () => receipt(server.services.now())),
+  );
   await pool.query('select pg_stat_force_next_flush()');
   await server.sweep();
   const { rows } = await pool.query(`select reltuples from pg_class where relname = 'write_receipts'`);

@@ -8,10 +8,7 @@ const RECEIPTS_KEPT = 30 * DAY;
 export const housekeepingFeature: Feature = {
   routes: [],
   async sweep({ database, now }) {
-    await database.db
-      .deleteFrom('writeReceipts')
-      .where('createdAt', '<', addTime(now(), -RECEIPTS_KEPT))
-      .execute();
+    await database.db.deleteFrom('writeReceipts').where('createdAt', '<', addTime(now(), -RECEIPTS_KEPT)).execute();
     if (database.embedded) await tendEmbeddedDatabase(database.db);
   },
 };
