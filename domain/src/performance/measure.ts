@@ -23,14 +23,18 @@ export const METRIC_NAMES: Record<Metric, string> = {
 
 export const isSubjectKind = (kind: string): kind is SubjectKind => SUBJECT_KINDS.some((each) => each === kind);
 
-/** In a request, use it as `measureSchema.nullable().optional()`. */
-export const measureSchema = object({
-  kind: oneOf([...METRICS, ...SUBJECT_KINDS]).required('Choose what to measure'),
+export const subjectFields = {
   subject: shortText().when('kind', ([kind], schema) =>
     isSubjectKind(kind as string) ? schema.required('Name the task, item or category') : schema,
   ),
   /** Narrows a task to one weekday. Monday is 1. */
   weekday: wholeNumber(1, 7),
+};
+
+/** In a request, use it as `measureSchema.nullable().optional()`. */
+export const measureSchema = object({
+  kind: oneOf([...METRICS, ...SUBJECT_KINDS]).required('Choose what to measure'),
+  ...subjectFields,
 }).default(undefined);
 
 /** The figure that an assignment sets out to move. */

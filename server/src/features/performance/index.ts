@@ -1,3 +1,5 @@
 import type { Feature } from '#server/platform/feature';
+import { sendMondayDigests } from './digest';
+import { performanceRoutes } from './routes';
 
-export const performanceFeature: Feature = { routes: [] };
+export const performanceFeature: Feature = { routes: performanceRoutes, sweep: sendMondayDigests };
