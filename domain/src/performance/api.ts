@@ -1,7 +1,17 @@
 import { object } from 'yup';
 import { HQ, LEADS, MANAGERS, ROLES } from '../accounts/roles';
 import { endpoint, type Listing } from '../core/endpoint';
-import { calendarDate, editStamp, flag, listOf, oneOf, pageQuery, recordId, shortText, wholeNumber } from '../core/fields';
+import {
+  calendarDate,
+  editStamp,
+  flag,
+  listOf,
+  oneOf,
+  pageQuery,
+  recordId,
+  shortText,
+  wholeNumber,
+} from '../core/fields';
 import { LIMITS } from '../core/limits';
 import { METRICS, PARTS, SUBJECT_KINDS, subjectFields } from './measure';
 import type { BranchFigures, BranchScore, Effect, Findings, Lapses, Peers, Periods } from './records';
@@ -20,7 +30,10 @@ const rankingQuery = periodQuery.shape({
   q: shortText(),
 });
 
-const lapseQuery = periodQuery.shape({ ...subjectFields, kind: oneOf([...PARTS, ...SUBJECT_KINDS]).required('Choose which records to list') });
+const lapseQuery = periodQuery.shape({
+  ...subjectFields,
+  kind: oneOf([...PARTS, ...SUBJECT_KINDS]).required('Choose which records to list'),
+});
 
 const branchTopics = ['tasks', 'audits', 'issues', 'shifts', 'clock', 'traffic', 'settings', 'branches'] as const;
 const peopleTopics = ['tasks', 'audits', 'shifts', 'clock', 'training', 'people'] as const;

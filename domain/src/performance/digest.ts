@@ -26,7 +26,11 @@ export function digestMonday(now: Instant, timeZone: string): CalendarDate {
 }
 
 /** Null for a week with nothing to score. */
-export function branchDigest({ name, current, previous }: BranchWeek, settings: ScoreSettings, league: League): Digest | null {
+export function branchDigest(
+  { name, current, previous }: BranchWeek,
+  settings: ScoreSettings,
+  league: League,
+): Digest | null {
   if (current.score === null) return null;
   const change = explainChange(current, previous, settings.weights);
   const rank = league.rankOf(rankedValue(current, 'score'));

@@ -72,7 +72,9 @@ export function compareEffect(
     level,
   );
   const matches = assigned
-    .map((branch) => nearest(level(branch), MATCHES_EACH).filter((other) => Math.abs(level(other) - level(branch)) <= reach))
+    .map((branch) =>
+      nearest(level(branch), MATCHES_EACH).filter((other) => Math.abs(level(other) - level(branch)) <= reach),
+    )
     .filter((group) => group.length > 0);
   const similar = meanOf(matches);
   const isShown = similar !== null && (mayIdentify || similar.branches >= FEWEST_FOR_MEDIAN);

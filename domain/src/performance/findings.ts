@@ -109,7 +109,9 @@ export function stretchedPeaks(cells: readonly StaffingCell[]): { usual: number;
   const peaks = cells.filter((cell) => cell.peak && cell.rosteredDays >= rule.days && cell.visitors >= rule.visitors);
   const loads = peaks.flatMap((cell) => cell.perPerson ?? []);
   const usual = medianOf(loads) ?? 0;
-  const stretched = peaks.filter((cell) => loads.length >= rule.comparedWith && loadOf(cell) >= rule.timesUsual * usual);
+  const stretched = peaks.filter(
+    (cell) => loads.length >= rule.comparedWith && loadOf(cell) >= rule.timesUsual * usual,
+  );
   return { usual, cells: stretched.sort((a, b) => loadOf(b) - loadOf(a) || b.visitors - a.visitors) };
 }
 

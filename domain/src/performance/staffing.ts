@@ -41,7 +41,7 @@ function rosterOf(shifts: readonly Span[], timeZone: string): Map<CalendarDate, 
   const clocks = new Map<number, ReturnType<typeof wallClock>>();
   for (const shift of shifts) {
     const end = Date.parse(shift.end);
-    for (let at = Date.parse(shift.start); at < end; ) {
+    for (let at = Date.parse(shift.start); at < end;) {
       const clock = clocks.get(at) ?? wallClock(toInstant(at), timeZone);
       clocks.set(at, clock);
       const next = Math.min(end, at - (at % MINUTE) + HOUR - Number(clock.time.slice(3)) * MINUTE);

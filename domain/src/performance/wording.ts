@@ -11,7 +11,8 @@ import { sharesOf, type Count } from './score';
 export const NO_DATA = 'No data';
 export const PERSON_CARD_DAYS = 30;
 
-export const formatScore = (value: number | null): string => (value === null ? NO_DATA : (tenths(value) / 10).toFixed(1));
+export const formatScore = (value: number | null): string =>
+  value === null ? NO_DATA : (tenths(value) / 10).toFixed(1);
 
 export const formatAmount = (value: number | null, decimals = 0): string =>
   value === null ? NO_DATA : formatNumber(value, decimals);
@@ -76,7 +77,9 @@ export const directionText = (points: number): string =>
 
 /** "Down 6.2: tasks −4.1, audits −2.6, punctuality +0.5". */
 export function changeSentence({ shown, lines }: Change): string {
-  const causes = lines.flatMap((line) => (line.shown === 0 ? [] : `${SHORT_CAUSES[line.cause]} ${formatChange(line.shown)}`));
+  const causes = lines.flatMap((line) =>
+    line.shown === 0 ? [] : `${SHORT_CAUSES[line.cause]} ${formatChange(line.shown)}`,
+  );
   return directionText(shown) + (causes.length > 0 ? `: ${causes.join(', ')}` : '');
 }
 

@@ -24,8 +24,16 @@ function Group({ title, measure, group }: { title: string; measure: Measure; gro
         {title} · {branchCount(group.branches)}
       </Words>
       <Row top>
-        <Figure label="Before" value={formatValue(measure.kind, before.value)} detail={countOf(before.records, 'record')} />
-        <Figure label="After" value={formatValue(measure.kind, after.value)} detail={countOf(after.records, 'record')} />
+        <Figure
+          label="Before"
+          value={formatValue(measure.kind, before.value)}
+          detail={countOf(before.records, 'record')}
+        />
+        <Figure
+          label="After"
+          value={formatValue(measure.kind, after.value)}
+          detail={countOf(after.records, 'record')}
+        />
         <Figure label="Change" value={formatChange(shownChange(after.value, before.value) ?? 0)} />
       </Row>
     </Column>

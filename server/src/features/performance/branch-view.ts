@@ -25,7 +25,10 @@ export async function viewOf(call: MemberWork & { params: { id: string }; query:
 }
 
 export async function readCountedHours({ db }: OrgWork, branch: Branch, period: Period): Promise<CountedHour[]> {
-  type Row = { days: { date: CalendarDate; hours: (number | null)[] }[] | null; shifts: { start: string; end: string }[] | null };
+  type Row = {
+    days: { date: CalendarDate; hours: (number | null)[] }[] | null;
+    shifts: { start: string; end: string }[] | null;
+  };
   const withEve = { from: addDays(period.from, -1), to: period.to };
   const { rows } = await sql<Row>`
     select (select json_agg(json_build_object('date', date, 'hours', hours)) from traffic_days

@@ -11,8 +11,17 @@ import { liveBranches, readNetwork } from './network';
 import { readSettings } from './settings';
 
 /** Someone with branches in several zones hears once it is Monday morning in all of them. */
-async function sendWeek(work: OrgWork, monday: CalendarDate, mondayIn: (timeZone: string) => CalendarDate): Promise<void> {
-  const network = await readNetwork(work, await readSettings(work), daysEnding(addDays(monday, -1), 7), await liveBranches(work));
+async function sendWeek(
+  work: OrgWork,
+  monday: CalendarDate,
+  mondayIn: (timeZone: string) => CalendarDate,
+): Promise<void> {
+  const network = await readNetwork(
+    work,
+    await readSettings(work),
+    daysEnding(addDays(monday, -1), 7),
+    await liveBranches(work),
+  );
   const readers = await work.db
     .selectFrom('users')
     .select(['id', 'role', 'branchIds'])
@@ -21,11 +30,16 @@ async function sendWeek(work: OrgWork, monday: CalendarDate, mondayIn: (timeZone
     .where('active', '=', true)
     .execute();
   const alerts = readers.flatMap(({ id, role, branchIds }): Alert | [] => {
-    const own = role === 'hq_admin' ? [...network.standings.values()] : branchIds.flatMap((each) => network.standings.get(each) ?? []);
+    const own =
+      role === 'hq_admin'
+        ? [...network.standings.values()]
+        : branchIds.flatMap((each) => network.standings.get(each) ?? []);
     if (own.some(({ timeZone }) => mondayIn(timeZone) < monday)) return [];
     const only = own.length === 1 ? own[0] : undefined;
     const text = only ? branchDigest(only, network.settings, network.league('score')) : networkDigest(own);
-    return text ? { ...text, userId: id, targetType: 'performance', targetId: only?.id ?? '', onceKey: `week/${monday}` } : [];
+    return text
+      ? { ...text, userId: id, targetType: 'performance', targetId: only?.id ?? '', onceKey: `week/${monday}` }
+      : [];
   });
   await notify(work, alerts);
 }
@@ -46,6 +60,11 @@ export async function sendMondayDigests(services: Services): Promise<void> {
   await forEachOrg(services, due.keys(), async (work) => {
     const marks = (due.get(work.orgId) ?? []).map(({ timeZone }) => ({ timeZone, monday: mondayIn(timeZone) }));
     for (const monday of distinct(marks.map((mark) => mark.monday))) await sendWeek(work, monday, mondayIn);
-    await insertMany(work.db, 'scoreDigests', marks, sql`on conflict (org_id, time_zone) do update set monday = excluded.monday`);
+    await insertMany(
+      work.db,
+      'scoreDigests',
+      marks,
+      sql`on conflict (org_id, time_zone) do update set monday = excluded.monday`,
+    );
   });
 }

@@ -1,5 +1,4 @@
 import { seesAllBranches, seesBranch } from '@branchline/domain/accounts/roles';
-import { notAllowed, notFound } from '@branchline/domain/core/refusal';
 import { localDate, type CalendarDate, type Instant } from '@branchline/domain/core/time';
 import { compareEffect, effectPeriods, type BranchReadings, type Reading } from '@branchline/domain/performance/effect';
 import { isSubjectKind, type Measure, type SubjectKind } from '@branchline/domain/performance/measure';
@@ -8,6 +7,7 @@ import type { Effect } from '@branchline/domain/performance/records';
 import { percentOf, resultOf, valueOf, type Count } from '@branchline/domain/performance/score';
 import { sql, type RawBuilder } from 'kysely';
 import type { MemberWork } from '#server/platform/http/route';
+import { findAssignment } from '../assignments/store';
 import { auditScored, issueLogged, taskDecided, taskMissed, taskWeekday, within } from './lapse-sql';
 import { latestToday, liveBranches } from './network';
 import { readSettings } from './settings';
@@ -18,7 +18,12 @@ const MOST_CANDIDATES = 500;
 
 type Readings = (branchId: string) => Reading | null;
 
-function subjectCounts(now: Instant, { subject, weekday }: Measure, kind: SubjectKind, period: Period): RawBuilder<unknown> {
+function subjectCounts(
+  now: Instant,
+  { subject, weekday }: Measure,
+  kind: SubjectKind,
+  period: Period,
+): RawBuilder<unknown> {
   if (kind === 'task') {
     return sql`count(*) filter (where not ${taskMissed}) as good from tasks
       where ${within('counted_on', period)} and title = ${subject} and ${taskDecided(now)}
@@ -32,7 +37,12 @@ function subjectCounts(now: Instant, { subject, weekday }: Measure, kind: Subjec
     where ${within('date', period)} and ${issueLogged} and lower(category) = lower(${subject})`;
 }
 
-async function readReadings(work: MemberWork, measure: Measure, period: Period, branchIds: string[]): Promise<Readings> {
+async function readReadings(
+  work: MemberWork,
+  measure: Measure,
+  period: Period,
+  branchIds: string[],
+): Promise<Readings> {
   const { kind } = measure;
   if (!isSubjectKind(kind)) {
     const settings = await readSettings(work);
@@ -56,35 +66,21 @@ async function readReadings(work: MemberWork, measure: Measure, period: Period, 
   };
 }
 
-interface Sent {
-  measure: Measure | null;
-  createdBy: string;
-  createdAt: Instant;
-  branchIds: string[] | null;
-  dueOn: CalendarDate | null;
-}
-
 export async function readEffect(work: MemberWork, assignmentId: string): Promise<Effect> {
   const { actor, db, now } = work;
-  const { rows } = await sql<Sent>`
-    select measure, created_by, created_at, sent.*
-    from assignments, lateral (
-      select json_agg(distinct branch_id) as branch_ids, min(counted_on) as due_on
-      from tasks where assignment_id = assignments.id) as sent
-    where id = ${assignmentId}`.execute(db);
-  const [sent] = rows;
-  if (!sent) throw notFound('That assignment');
-  const sentTo = new Set(sent.branchIds);
+  const { measure, sentAt } = await findAssignment(work, assignmentId);
+  if (!measure || !sentAt) return { state: 'unmeasured' };
+  const { rows } = await sql<{ branchIds: string[] | null; dueOn: CalendarDate | null }>`
+    select json_agg(distinct branch_id) as branch_ids, min(counted_on) as due_on
+    from tasks where assignment_id = ${assignmentId}`.execute(db);
+  const sentTo = new Set(rows[0]?.branchIds);
   const ownIds = new Set([...sentTo].filter((id) => seesBranch(actor, id)));
-  if (ownIds.size === 0 && sent.createdBy !== actor.id && !seesAllBranches(actor)) throw notAllowed();
-  const { measure } = sent;
-  if (!measure) return { state: 'unmeasured' };
 
   const branches = await liveBranches(work);
   const own = branches.filter(({ id }) => ownIds.has(id));
   const today = latestToday(own, now);
-  const sentOn = localDate(sent.createdAt, own[0]?.timeZone ?? 'UTC');
-  const { before, after, readyOn } = effectPeriods(sentOn, sent.dueOn ?? today, today);
+  const sentOn = localDate(sentAt, own[0]?.timeZone ?? 'UTC');
+  const { before, after, readyOn } = effectPeriods(sentOn, rows[0]?.dueOn ?? today, today);
   if (today < readyOn) return { state: 'early', measure, readyOn };
 
   const otherIds = branches
@@ -92,11 +88,19 @@ export async function readEffect(work: MemberWork, assignmentId: string): Promis
     .sort()
     .slice(0, isSubjectKind(measure.kind) ? MOST_CANDIDATES : undefined);
   const ids = [...ownIds, ...otherIds];
-  const [earlier, later] = [await readReadings(work, measure, before, ids), await readReadings(work, measure, after, ids)];
+  const [earlier, later] = [
+    await readReadings(work, measure, before, ids),
+    await readReadings(work, measure, after, ids),
+  ];
   const readingsOf = (id: string): BranchReadings | [] => {
     const [first, second] = [earlier(id), later(id)];
     return first && second ? { before: first, after: second } : [];
   };
-  const comparison = compareEffect(measure, [...ownIds].flatMap(readingsOf), otherIds.flatMap(readingsOf), seesAllBranches(actor));
+  const comparison = compareEffect(
+    measure,
+    [...ownIds].flatMap(readingsOf),
+    otherIds.flatMap(readingsOf),
+    seesAllBranches(actor),
+  );
   return { state: 'ready', measure, before, after, sentTo: ownIds.size, ...comparison };
 }

@@ -65,7 +65,10 @@ export async function readNetwork(
   const standings = new Map<string, Standing>();
   for (const { id, name, region, tags, timeZone } of branches) {
     const tallies = { current: tallyOf(id, 0), previous: tallyOf(id, 1) };
-    const [current, previous] = [resultOf(tallies.current, settings.weights), resultOf(tallies.previous, settings.weights)];
+    const [current, previous] = [
+      resultOf(tallies.current, settings.weights),
+      resultOf(tallies.previous, settings.weights),
+    ];
     standings.set(id, { id, name, region, tags, timeZone, tallies, current, previous });
   }
   const leagues: Record<string, League> = {};

@@ -49,7 +49,12 @@ export async function readPeers(work: MemberWork, { branch, period, settings }: 
     medians: { score: league('score').median, ...byPart((part) => league(part).median) },
     items: peers
       .filter(({ standing }) => seesBranch(work.actor, standing.id))
-      .map(({ standing: { id, name, current }, visitorsPerDay }) => ({ branchId: id, name, visitorsPerDay, score: current.score }))
+      .map(({ standing: { id, name, current }, visitorsPerDay }) => ({
+        branchId: id,
+        name,
+        visitorsPerDay,
+        score: current.score,
+      }))
       .sort((a, b) => (b.score ?? 0) - (a.score ?? 0)),
   };
 }

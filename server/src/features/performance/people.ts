@@ -13,10 +13,15 @@ import type { OrgWork } from '#server/platform/work';
 import { auditScored, taskDecided, taskMissed, within } from './lapse-sql';
 import { latestToday } from './network';
 
-type Learner = Pick<PersonFigures, 'userId' | 'name' | 'role' | 'trainingPassed' | 'curriculum'> & { branchIds: string[] };
+type Learner = Pick<PersonFigures, 'userId' | 'name' | 'role' | 'trainingPassed' | 'curriculum'> & {
+  branchIds: string[];
+};
 
 /** One person, or a branch's manager and staff, with their training. */
-export async function readTraining({ db }: OrgWork, who: { branchId: string } | { userId: string }): Promise<Learner[]> {
+export async function readTraining(
+  { db }: OrgWork,
+  who: { branchId: string } | { userId: string },
+): Promise<Learner[]> {
   const { rows } = await sql<Learner>`
     select id as user_id, name, role, branch_ids,
            (select count(*) from training_progress where user_id = users.id and state = 'passed') as training_passed,
@@ -35,7 +40,12 @@ export async function readTraining({ db }: OrgWork, who: { branchId: string } | 
 }
 
 /** Work counts at `workedAt`; the audit score is that of `homeIds`. */
-async function readCards(work: OrgWork, people: Learner[], workedAt: string[], homeIds: string[]): Promise<PersonFigures[]> {
+async function readCards(
+  work: OrgWork,
+  people: Learner[],
+  workedAt: string[],
+  homeIds: string[],
+): Promise<PersonFigures[]> {
   const { db, now } = work;
   const zones = await db.selectFrom('branches').select('timeZone').distinct().where(isAnyOf('id', workedAt)).execute();
   const period = daysEnding(latestToday(zones, now), PERSON_CARD_DAYS);

@@ -40,13 +40,18 @@ export async function readTable(work: MemberWork, query: RankingQuery): Promise<
   const today = latestToday(own, work.now);
   const period = resolvePeriod(query, today);
   // Later pages reuse the first page's figures where they can, so that no branch shows twice or not at all.
-  const network = await (query.cursor ? recentNetwork(work, settings, period) : readNetwork(work, settings, period, branches));
+  const network = await (query.cursor
+    ? recentNetwork(work, settings, period)
+    : readNetwork(work, settings, period, branches));
 
   const matches = searchFor(q ?? '');
   const named = q ? own.filter(({ name }) => matches(foldText(name))) : own;
   const passing =
     regions || tags
-      ? branchesInTarget(named.map((branch) => ({ ...branch, archived: false })), { all: true, regions, tags })
+      ? branchesInTarget(
+          named.map((branch) => ({ ...branch, archived: false })),
+          { all: true, regions, tags },
+        )
       : named;
   const direction = query.lowestFirst ? -1 : 1;
   const standings = passing
@@ -78,7 +83,17 @@ export const scoresOf = ({ network, standings }: Table): BranchScore[] =>
 export function scoreSheet({ network, standings }: Table): [string[], Cell[][]] {
   const rounded = (value: number | null): Cell => (value === null ? null : tenths(value) / 10);
   return [
-    ['Branch', 'Region', 'Rank', 'Score', ...PARTS.map((part) => METRIC_NAMES[part]), 'Previous rank', 'Previous score', 'Change', 'Records'],
+    [
+      'Branch',
+      'Region',
+      'Rank',
+      'Score',
+      ...PARTS.map((part) => METRIC_NAMES[part]),
+      'Previous rank',
+      'Previous score',
+      'Change',
+      'Records',
+    ],
     standings.map((standing) => {
       const { name, region, current, previous } = standing;
       return [
@@ -139,7 +154,12 @@ export async function readRanking(work: MemberWork, query: RankingQuery): Promis
   const end = Number(cursor) + limit;
   const page = standings.slice(Number(cursor), end);
   const windows = trendWindows(period, table.today, SPARK_POINTS);
-  const tallyOf = await readTallies(work, settings, windows, page.map(({ id }) => id));
+  const tallyOf = await readTallies(
+    work,
+    settings,
+    windows,
+    page.map(({ id }) => id),
+  );
   const sparkOf = (id: string) => windows.map((_, slot) => valueOf(resultOf(tallyOf(id, slot), settings.weights), by));
   return {
     period,
@@ -154,6 +174,9 @@ export async function readRanking(work: MemberWork, query: RankingQuery): Promis
     belowTarget: belowTarget(table).length,
     regions: regionTotals(table),
     risers: moves.slice(0, MOVERS).flatMap(({ standing, points }) => (points > 0 ? rowOf(standing) : [])),
-    fallers: moves.slice(-MOVERS).reverse().flatMap(({ standing, points }) => (points < 0 ? rowOf(standing) : [])),
+    fallers: moves
+      .slice(-MOVERS)
+      .reverse()
+      .flatMap(({ standing, points }) => (points < 0 ? rowOf(standing) : [])),
   };
 }

@@ -15,7 +15,10 @@ import { readTallies } from './tallies';
 
 const TREND_POINTS = 30;
 
-export async function readFigures(work: OrgWork, { branch, today, period, settings }: BranchView): Promise<BranchFigures> {
+export async function readFigures(
+  work: OrgWork,
+  { branch, today, period, settings }: BranchView,
+): Promise<BranchFigures> {
   const previousPeriod = periodBefore(period);
   const windows = trendWindows(period, today, TREND_POINTS);
   const tallyOf = await readTallies(work, settings, [period, previousPeriod, ...windows], [branch.id]);

@@ -26,7 +26,7 @@ type Sums = [
 /** The whole weeks and single days that cover a period. */
 function tilesOf({ from, to }: Period, slot: number): { slot: number; days: number; starts_on: CalendarDate }[] {
   const tiles = [];
-  for (let date = from; date <= to; ) {
+  for (let date = from; date <= to;) {
     const days = weekdayOf(date) === 1 && addDays(date, 6) <= to ? 7 : 1;
     tiles.push({ slot, days, starts_on: date });
     date = addDays(date, days);

@@ -33,7 +33,8 @@ const SOURCES: Source[] = [
     joined: 'left join score_settings using (org_id)',
     adds: { issues: '1', issues_on_time: '(resolved_at <= created_at + time_to_fix(fix_hours, severity))::int' },
     // A change of the time allowed takes this lock exclusively, and recounts.
-    first: 'perform pg_advisory_xact_lock_shared(fix_hours_lock(org_id)) from (select distinct org_id from $rows) as o;',
+    first:
+      'perform pg_advisory_xact_lock_shared(fix_hours_lock(org_id)) from (select distinct org_id from $rows) as o;',
   },
   {
     table: 'shifts',
