@@ -34,4 +34,28 @@ export interface Colleague {
   role: Role;
   branchIds: string[];
   active: boolean;
+  /** Only for those who may open this person's record. */
+  email?: string;
+}
+
+/** What a server offers before anyone has signed in. */
+export interface EntryOptions {
+  demo: boolean;
+  /** Whether someone with no invite may create an account. */
+  signUp: boolean;
+  mail: boolean;
+  /** The provider's name, when single sign-on is set up. */
+  signOn: string | null;
+}
+
+export interface SignInMethods {
+  password: boolean;
+  signOn: boolean;
+}
+
+export interface SignOnAttempt {
+  /** The provider's page. */
+  url: string;
+  /** Stays on the device, which shows it again with the provider's answer. */
+  handle: string;
 }

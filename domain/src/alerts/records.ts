@@ -1,3 +1,4 @@
+import type { Listing } from '../core/endpoint';
 import type { Instant } from '../core/time';
 
 /** What a notification opens. The app maps each to a screen. */
@@ -14,4 +15,9 @@ export interface NotificationRecord {
   targetId: string;
   createdAt: Instant;
   read: boolean;
+}
+
+export interface AlertListing extends Listing<NotificationRecord> {
+  /** On every page, not only this one. */
+  unread: number;
 }

@@ -1,38 +1,34 @@
 import { randomUUID } from 'node:crypto';
 import { accountApi } from '@branchline/domain/accounts/api';
-import type { Colleague } from '@branchline/domain/accounts/records';
-import { seesAllBranches, seesBranch } from '@branchline/domain/accounts/roles';
-import { againstRule, Refusal, signedOut } from '@branchline/domain/core/refusal';
-import { hash, verify } from '@node-rs/argon2';
+import { signedOut } from '@branchline/domain/core/refusal';
+import { hash } from '@node-rs/argon2';
 import { sql } from 'kysely';
-import { looseRoute, route, type Route } from '#server/platform/http/route';
+import { alreadyInOrganisation } from '#server/features/people/joining';
+import { looseRoute, type Route } from '#server/platform/http/route';
 import { takeTurns, transact } from '#server/platform/work';
-import { endSession, readAccount, refreshSession, startSession } from './sessions';
+import { withPassword } from './attempts';
+import { createAccount, isOpenToAll } from './create-account';
+import { endSessions, readAccount, refreshSession, startSession } from './sessions';
 
 export const accountRoutes: Route[] = [
-  looseRoute(accountApi.signUp, async ({ services, body: { name, email, password } }) => {
+  looseRoute(accountApi.options, async ({ services: { config, database } }) => ({
+    demo: config.DEMO,
+    signUp: await isOpenToAll(config, database.db),
+    mail: config.SMTP_URL !== undefined,
+    signOn: config.OIDC_ISSUER ? config.OIDC_NAME : null,
+  })),
+
+  looseRoute(accountApi.signUp, async ({ services, body: { password, inviteToken, ...person } }) => {
     const passwordHash = await hash(password);
-    return transact(services, async (work) => {
-      const user = await work.db
-        .insertInto('users')
-        .values({ id: randomUUID(), name, email, passwordHash, createdAt: work.now })
-        .onConflict((conflict) => conflict.column('email').doNothing())
-        .returning('id')
-        .executeTakeFirst();
-      const taken = 'An account with this email already exists';
-      if (!user) throw new Refusal(409, 'email_taken', taken, { email: taken });
-      return startSession(work, user.id);
-    });
+    return transact(services, async (work) =>
+      startSession(work, await createAccount(work, { ...person, passwordHash }, inviteToken)),
+    );
   }),
 
-  looseRoute(accountApi.signIn, async ({ services, body: { email, password } }) => {
-    const user = await services.database.db
-      .selectFrom('users')
-      .select(['id', 'passwordHash'])
-      .where('email', '=', email)
-      .executeTakeFirst();
-    if (!user?.passwordHash || !(await verify(user.passwordHash, password))) throw signedOut('Wrong email or password');
-    return transact(services, (work) => startSession(work, user.id));
+  looseRoute(accountApi.signIn, async ({ services, request, body }) => {
+    const session = await withPassword(services, { ...body, source: request.ip }, startSession);
+    if (!session) throw signedOut('Wrong email or password');
+    return session.result;
   }),
 
   looseRoute(accountApi.refresh, ({ services, body }) =>
@@ -40,17 +36,28 @@ export const accountRoutes: Route[] = [
   ),
 
   looseRoute(accountApi.signOut, ({ services, caller }) =>
-    transact(services, (work) => endSession(work, caller.sessionId)),
+    transact(services, (work) => endSessions(work, sql`id = ${caller.sessionId}`)),
   ),
 
   looseRoute(accountApi.whoAmI, ({ services, caller }) => readAccount(services.database.db, caller.id)),
+
+  looseRoute(accountApi.signInMethods, ({ services, caller }) =>
+    services.database.db
+      .selectFrom('users')
+      .select([
+        sql<boolean>`password_hash is not null`.as('password'),
+        sql<boolean>`exists (select from sign_on_links where user_id = users.id)`.as('signOn'),
+      ])
+      .where('id', '=', caller.id)
+      .executeTakeFirstOrThrow(),
+  ),
 
   looseRoute(accountApi.createOrganisation, ({ services, caller, body }) =>
     transact(services, async (work) => {
       await takeTurns(work, caller.id);
       const { organisation: existing } = await readAccount(work.db, caller.id);
       if (existing && existing.id === body.id) return existing;
-      if (existing) throw againstRule('has_organisation', 'You already belong to an organisation');
+      if (existing) throw alreadyInOrganisation();
       const organisation = await work.db
         .insertInto('organisations')
         .values({ id: body.id ?? randomUUID(), name: body.name, createdAt: work.now })
@@ -65,19 +72,4 @@ export const accountRoutes: Route[] = [
       return organisation;
     }),
   ),
-
-  route(accountApi.colleagues, async ({ db, actor }) => {
-    const people = await db
-      .selectFrom('users')
-      .select(['id', 'name', 'role', 'branchIds', 'active'])
-      .where('orgId', '=', actor.orgId)
-      .$if(!seesAllBranches(actor), (select) =>
-        select.where(sql<boolean>`(role = 'hq_admin' or id = ${actor.id} or branch_ids && ${actor.branchIds})`),
-      )
-      .$castTo<Colleague>()
-      .execute();
-    return {
-      items: people.map((person) => ({ ...person, branchIds: person.branchIds.filter((id) => seesBranch(actor, id)) })),
-    };
-  }),
 ];

@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Session } from '@branchline/domain/accounts/records';
 import { signedOut } from '@branchline/domain/core/refusal';
+import { addTime, DAY } from '@branchline/domain/core/time';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '#server/platform/database/database';
 import type { Work } from '#server/platform/work';
+
+/** A session that goes unused for this long ends. */
+export const SESSION_LIFE = 90 * DAY;
 
 export const USER_COLUMNS = ['id', 'orgId', 'name', 'email', 'role', 'branchIds', 'pushTokens', 'active'] as const;
 
@@ -43,13 +48,37 @@ export async function refreshSession(work: Work, refreshToken: string): Promise<
     .set({ generation, refreshedAt: work.now })
     .where('id', '=', id)
     .where('generation', '<=', generation)
+    .where('refreshedAt', '>', addTime(work.now, -SESSION_LIFE))
     .returning('userId')
     .executeTakeFirst();
   if (!session) throw signedOut();
   return describeSession(work, id, session.userId, generation);
 }
 
-export async function endSession(work: Work, sessionId: string): Promise<void> {
-  await work.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
-  work.deliver({ kind: 'reconnect', userOrSessionId: sessionId });
+/** As much of a transaction as a command has, with no server around it. */
+export type SessionWork = Pick<Work, 'db' | 'deliver'>;
+
+/** Ends the sessions that match, with their sockets and their devices' push tokens. */
+export async function endSessions(work: SessionWork, which: RawBuilder<boolean>): Promise<void> {
+  const ended = await work.db.deleteFrom('sessions').where(which).returning(['id', 'userId', 'pushToken']).execute();
+  for (const { id } of ended) work.deliver({ kind: 'reconnect', userOrSessionId: id });
+  await recountPushTokens(
+    work,
+    ended.flatMap(({ userId, pushToken }) => (pushToken ? userId : [])),
+  );
+}
+
+export const endSessionsOf = (
+  work: SessionWork,
+  userId: string,
+  exceptSessionId: string | null = null,
+): Promise<void> => endSessions(work, sql`user_id = ${userId} and id is distinct from ${exceptSessionId}`);
+
+/** A user's push tokens are those of the devices on which they are signed in. */
+export async function recountPushTokens({ db }: SessionWork, userIds: string[]): Promise<void> {
+  if (userIds.length === 0) return;
+  await sql`
+    update users
+    set push_tokens = array(select distinct push_token from sessions where user_id = users.id and push_token is not null)
+    where id = any(${userIds})`.execute(db);
 }

@@ -14,6 +14,8 @@ export const alerts = `
     created_at timestamptz not null
   );
   create index notifications_by_user on notifications (user_id, created_at, id);
+  create index notifications_unread on notifications (user_id) where not read;
+  create index notifications_read on notifications (created_at) where read;
   create unique index notifications_once on notifications (user_id, once_key) where once_key is not null;
 
   ${isolate('notifications')}
