@@ -22,6 +22,8 @@ const NOTHING = 1e-9;
 
 export const tenths = (value: number): number => Math.round(value * 10);
 
+export const toOneDecimal = (value: number | null): number | null => (value === null ? null : tenths(value) / 10);
+
 /** The difference between two figures as they are shown, to one decimal. */
 export const shownChange = (now: number | null, before: number | null): number | null =>
   now === null || before === null ? null : (tenths(now) - tenths(before)) / 10;

@@ -1,10 +1,10 @@
-import { formatAge, formatNumber } from '../core/format';
+import { formatAge, formatNumber, formatPercent } from '../core/format';
 import { countOf } from '../core/text';
 import { wallClock } from '../core/time';
 import { tenths, type Change, type ChangeLine } from './change';
 import { METRIC_NAMES, PARTS, type Measure, type Part, type SubjectKind } from './measure';
 import type { Lapse, Scorecard } from './records';
-import { sharesOf, type Count } from './score';
+import { percentOf, sharesOf, type Count } from './score';
 
 // How the figures read, on screen and in reports and alerts alike.
 
@@ -29,6 +29,9 @@ export const formatChange = (points: number): string =>
   `${points > 0 ? '+' : points < 0 ? '−' : ''}${Math.abs(points).toFixed(1)}`;
 
 export const formatCount = ({ good, total }: Count): string => `${formatNumber(good)} of ${formatNumber(total)}`;
+
+export const formatShare = (count: Count): string =>
+  count.total === 0 ? NO_DATA : formatPercent(percentOf(count));
 
 /** "212 of 240", or for audits "mean of 4 audits". */
 export const countText = (part: Part, count: Count): string =>

@@ -7,7 +7,7 @@ import { invalidField } from '@branchline/domain/core/refusal';
 import { compareNames, foldText, searchFor } from '@branchline/domain/core/text';
 import type { CalendarDate } from '@branchline/domain/core/time';
 import type { performanceApi } from '@branchline/domain/performance/api';
-import { shownChange, tenths } from '@branchline/domain/performance/change';
+import { shownChange, toOneDecimal } from '@branchline/domain/performance/change';
 import { METRIC_NAMES, PARTS, type Metric } from '@branchline/domain/performance/measure';
 import { resolvePeriod, trendWindows } from '@branchline/domain/performance/period';
 import type { BranchScore, Ranking, RankingRow, RegionTotal } from '@branchline/domain/performance/records';
@@ -81,7 +81,6 @@ export const scoresOf = ({ network, standings }: Table): BranchScore[] =>
   }));
 
 export function scoreSheet({ network, standings }: Table): [string[], Cell[][]] {
-  const rounded = (value: number | null): Cell => (value === null ? null : tenths(value) / 10);
   return [
     [
       'Branch',
@@ -100,10 +99,10 @@ export function scoreSheet({ network, standings }: Table): [string[], Cell[][]] 
         name,
         region,
         rankOf(network, standing, 'score', 'current'),
-        rounded(current.score),
-        ...PARTS.map((part) => rounded(current.parts[part])),
+        toOneDecimal(current.score),
+        ...PARTS.map((part) => toOneDecimal(current.parts[part])),
         rankOf(network, standing, 'score', 'previous'),
-        rounded(previous.score),
+        toOneDecimal(previous.score),
         shownChange(current.score, previous.score),
         current.records,
       ];

@@ -1,0 +1,1 @@
+export { ScoreSettingsScreen as default } from '@/src/features/performance/score-settings-screen';

@@ -1,0 +1,65 @@
+import { calendarDate } from '@branchline/domain/core/fields';
+import { countOf } from '@branchline/domain/core/text';
+import { lengthOf, periodName, resolvePeriod, type Period } from '@branchline/domain/performance/period';
+import { useState, type ReactElement } from 'react';
+import { object } from 'yup';
+import { FormField, FormFooter } from '@/components/form/form-field';
+import { useDraftForm } from '@/components/form/use-draft-form';
+import { WhenBox } from '@/components/form/when-box';
+import { Sheet } from '@/components/layout/sheet';
+import { Column, Row } from '@/components/ui/flex';
+import { Segments } from '@/components/ui/segments';
+import { Words } from '@/components/ui/words';
+import { usePeriod } from '../use-period';
+
+const RANGE = 0;
+const OPTIONS = [...[7, 28, 90].map((days) => ({ value: days, label: `${days} days` })), { value: RANGE, label: 'Range' }];
+const rangeSchema = object({
+  from: calendarDate().required('Choose the first day'),
+  to: calendarDate().required('Choose the last day'),
+});
+
+function RangeForm({ initial, onDone }: { initial?: Period; onDone: (period: Period) => void }): ReactElement {
+  const form = useDraftForm(rangeSchema, { ...initial });
+  return (
+    <>
+      <Row top>
+        <FormField form={form} name="from">
+          {(field) => <WhenBox kind="date" label="First day" grow {...field} />}
+        </FormField>
+        <FormField form={form} name="to">
+          {(field) => <WhenBox kind="date" label="Last day" grow {...field} />}
+        </FormField>
+      </Row>
+      <FormFooter form={form} label="Show these days" save={async (range) => onDone(resolvePeriod(range, range.to))} />
+    </>
+  );
+}
+
+/** Chooses the period. `shown` holds the dates that the server answered for. */
+export function PeriodBar({ shown }: { shown?: { period: Period; previousPeriod?: Period } }): ReactElement {
+  const [choice, setChoice] = usePeriod();
+  const [asking, setAsking] = useState(false);
+  function chooseRange(period: Period): void {
+    setChoice(period);
+    setAsking(false);
+  }
+  return (
+    <Column gap="xs">
+      <Segments
+        options={OPTIONS}
+        value={choice.days ?? RANGE}
+        onChange={(days) => (days === RANGE ? setAsking(true) : setChoice({ days }))}
+      />
+      {shown ? (
+        <Words variant="caption" tone="soft" centred>
+          {periodName(shown.period)}
+          {shown.previousPeriod ? `, against the ${countOf(lengthOf(shown.previousPeriod), 'day')} before` : ''}
+        </Words>
+      ) : null}
+      <Sheet open={asking} onClose={() => setAsking(false)} title="Choose a range">
+        <RangeForm initial={shown?.period} onDone={chooseRange} />
+      </Sheet>
+    </Column>
+  );
+}

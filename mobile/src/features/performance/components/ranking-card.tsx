@@ -1,0 +1,106 @@
+import { formatNumber } from '@branchline/domain/core/format';
+import { shownChange } from '@branchline/domain/performance/change';
+import { METRIC_NAMES, PARTS, type Metric } from '@branchline/domain/performance/measure';
+import type { RankingRow } from '@branchline/domain/performance/records';
+import { formatValue } from '@branchline/domain/performance/wording';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Figure } from '@/components/ui/figure';
+import { Column, Row } from '@/components/ui/flex';
+import { Panel } from '@/components/ui/panel';
+import { Tappable } from '@/components/ui/tappable';
+import { Words } from '@/components/ui/words';
+import { useWideScreen } from '@/hooks/use-wide-screen';
+import { color, corner, space } from '@/src/lib/theme';
+import { Sparkline } from '../charts/sparkline';
+import { ChangeTag, rankMove } from './change-tag';
+
+interface StandingCardProps {
+  title: string;
+  detail: string;
+  by: Metric;
+  figures: Pick<RankingRow, 'value' | 'previousValue' | 'parts'> & { spark?: (number | null)[] };
+  leading?: ReactNode;
+  /** Set only while branches are being selected. */
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+/** A branch or a region in the network's lists. A desktop has room for all four parts. */
+export function StandingCard({ title, detail, by, figures, leading, selected, onPress }: StandingCardProps): ReactElement {
+  const { value, previousValue, parts, spark } = figures;
+  const wide = useWideScreen();
+  const card = (
+    <Panel tone={selected ? 'accent' : undefined} style={styles.card}>
+      <Row>
+        {leading}
+        <Column gap="none" grow>
+          <Words variant="strong" numberOfLines={2}>
+            {title}
+          </Words>
+          {detail ? (
+            <Words variant="caption" tone="soft">
+              {detail}
+            </Words>
+          ) : null}
+        </Column>
+        {wide ? (
+          <Row style={styles.parts}>
+            {PARTS.map((part) => (
+              <Figure key={part} label={METRIC_NAMES[part]} value={formatValue(part, parts[part])} />
+            ))}
+          </Row>
+        ) : null}
+        {spark ? <Sparkline values={spark} width={wide ? 120 : 48} /> : null}
+        <Column gap="none" style={styles.value}>
+          <Words variant={value === null ? 'caption' : 'heading'} tone={value === null ? 'soft' : 'plain'}>
+            {formatValue(by, value)}
+          </Words>
+          <ChangeTag points={shownChange(value, previousValue)} />
+        </Column>
+      </Row>
+    </Panel>
+  );
+  if (!onPress) return card;
+  return (
+    <Tappable role={selected === undefined ? 'button' : 'checkbox'} aria-checked={selected} onPress={onPress}>
+      {card}
+    </Tappable>
+  );
+}
+
+type RankingCardProps = Pick<StandingCardProps, 'by' | 'selected' | 'onPress'> & { row: RankingRow };
+
+export function RankingCard({ row, ...card }: RankingCardProps): ReactElement {
+  const move = row.rank === null && row.value !== null ? 'Too few records to rank' : rankMove(row.rank, row.previousRank);
+  const badge = (
+    <View style={[styles.rank, card.selected === false && styles.unticked, card.selected && styles.ticked]}>
+      {card.selected ? (
+        <Check size={18} strokeWidth={3} color={color.onAccent} />
+      ) : (
+        <Words variant="captionStrong" tone="soft">
+          {formatNumber(row.rank)}
+        </Words>
+      )}
+    </View>
+  );
+  return <StandingCard title={row.name} detail={[row.region, move].filter(Boolean).join(' · ')} figures={row} leading={badge} {...card} />;
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  parts: { flex: 2.4 },
+  value: { minWidth: 54, alignItems: 'flex-end' },
+  rank: {
+    minWidth: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: corner.small,
+    backgroundColor: color.sunken,
+  },
+  unticked: { backgroundColor: color.surface, borderWidth: 1.5, borderColor: color.inkQuiet },
+  ticked: { backgroundColor: color.accent },
+});

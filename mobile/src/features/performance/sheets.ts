@@ -1,0 +1,89 @@
+import type { Cell } from '@branchline/domain/core/csv';
+import { formatHour, WEEKDAY_NAMES } from '@branchline/domain/core/format';
+import { shownChange, toOneDecimal as rounded } from '@branchline/domain/performance/change';
+import { METRIC_NAMES, METRICS, type Metric } from '@branchline/domain/performance/measure';
+import type { BranchFigures, PersonFigures, Ranking, Scorecard } from '@branchline/domain/performance/records';
+import { percentOf, targetOf, valueOf } from '@branchline/domain/performance/score';
+import type { StaffingCell } from '@branchline/domain/performance/staffing';
+import { countText } from '@branchline/domain/performance/wording';
+
+// The tables that a screen holds in full. They are exported from the device, so that works offline too.
+
+export type Sheet = [header: string[], rows: Cell[][]];
+
+const metricNames = METRICS.map((metric) => METRIC_NAMES[metric]);
+const movement = (now: number | null, before: number | null): Cell[] => [rounded(now), rounded(before), shownChange(now, before)];
+
+const BESIDE: [string, (figures: BranchFigures) => number | null, (figures: BranchFigures) => number | null][] = [
+  ['Visitors', (each) => each.footfall.visitors, (each) => each.previousFootfall.visitors],
+  ['Visitors per rostered hour', (each) => each.footfall.perRosteredHour, (each) => each.previousFootfall.perRosteredHour],
+  ['Training progress', (each) => percentOf(each.training), () => null],
+];
+
+export function scorecardSheet(card: Scorecard): Sheet {
+  const counts = (metric: Metric): Cell =>
+    metric === 'score' || card.current.parts[metric] === null ? null : countText(metric, card.tally[metric]);
+  return [
+    ['Measure', 'Value', 'Previous period', 'Change', 'Target', 'Network median', 'Counts'],
+    [
+      ...METRICS.map((metric) => [
+        METRIC_NAMES[metric],
+        ...movement(valueOf(card.current, metric), valueOf(card.previous, metric)),
+        rounded(targetOf(card.settings, metric)),
+        rounded(card.medians[metric]),
+        counts(metric),
+      ]),
+      ...BESIDE.map(([name, now, before]) => [name, ...movement(now(card), before(card)), null, null, null]),
+    ],
+  ];
+}
+
+export const trendSheet = ({ trend }: BranchFigures): Sheet => [
+  ['Seven days ending', ...metricNames],
+  trend.map((point) => [point.date, ...METRICS.map((metric) => rounded(valueOf(point, metric)))]),
+];
+
+export const comparisonSheet = (branches: BranchFigures[]): Sheet => [
+  ['Branch', ...metricNames, ...BESIDE.map(([name]) => name)],
+  branches.map((branch) => [
+    branch.name,
+    ...METRICS.map((metric) => rounded(valueOf(branch.current, metric))),
+    ...BESIDE.map(([, now]) => rounded(now(branch))),
+  ]),
+];
+
+export const regionSheet = ({ regions }: Ranking): Sheet => [
+  ['Region', 'Branches', ...metricNames],
+  regions.map((each) => [each.region, each.branches, ...METRICS.map((metric) => rounded(valueOf(each, metric)))]),
+];
+
+export const moverSheet = ({ risers, fallers, by }: Ranking): Sheet => [
+  ['Branch', METRIC_NAMES[by], 'Previous period', 'Change', 'Rank'],
+  [...risers, ...fallers].map((row) => [row.name, ...movement(row.value, row.previousValue), row.rank]),
+];
+
+export const staffingSheet = (cells: StaffingCell[]): Sheet => [
+  ['Weekday', 'Hour', 'Visitors', 'People rostered', 'Visitors per person', 'Days counted', 'Peak hour'],
+  [...cells]
+    .sort((a, b) => a.weekday - b.weekday || a.hour - b.hour)
+    .map((cell) => [
+      WEEKDAY_NAMES[cell.weekday - 1] ?? null,
+      formatHour(cell.hour),
+      ...[cell.visitors, cell.people, cell.perPerson].map(rounded),
+      cell.days,
+      cell.peak ? 'Yes' : 'No',
+    ]),
+];
+
+export const teamSheet = (people: PersonFigures[]): Sheet => [
+  ['Name', 'Tasks on time (%)', 'Tasks', 'Late clock-ins', 'Shifts', 'Training passed', 'Branch audit score'],
+  people.map((person) => [
+    person.name,
+    rounded(percentOf(person.tasks)),
+    person.tasks.total,
+    person.clockIns > 0 ? person.lateClockIns : null,
+    person.clockIns,
+    person.trainingPassed,
+    rounded(person.branchAuditScore),
+  ]),
+];
