@@ -30,8 +30,7 @@ export const formatChange = (points: number): string =>
 
 export const formatCount = ({ good, total }: Count): string => `${formatNumber(good)} of ${formatNumber(total)}`;
 
-export const formatShare = (count: Count): string =>
-  count.total === 0 ? NO_DATA : formatPercent(percentOf(count));
+export const formatShare = (count: Count): string => (count.total === 0 ? NO_DATA : formatPercent(percentOf(count)));
 
 /** "212 of 240", or for audits "mean of 4 audits". */
 export const countText = (part: Part, count: Count): string =>

@@ -31,12 +31,19 @@ function SideBySide({ branches }: { branches: BranchFigures[] }): ReactElement {
     const values = branches.map(({ current }) => valueOf(current, each));
     const top = Math.max(...values.map((value) => value ?? -1));
     const isSole = values.length > 1 && values.indexOf(top) === values.lastIndexOf(top);
-    return { name: METRIC_NAMES[each], cells: values.map((value) => formatValue(each, value)), best: isSole ? values.indexOf(top) : undefined };
+    return {
+      name: METRIC_NAMES[each],
+      cells: values.map((value) => formatValue(each, value)),
+      best: isSole ? values.indexOf(top) : undefined,
+    };
   });
   const rows = [
     ...scored,
     { name: 'Visitors', cells: branches.map(({ footfall }) => formatAmount(footfall.visitors)) },
-    { name: 'Visitors per rostered hour', cells: branches.map(({ footfall }) => formatAmount(footfall.perRosteredHour, 1)) },
+    {
+      name: 'Visitors per rostered hour',
+      cells: branches.map(({ footfall }) => formatAmount(footfall.perRosteredHour, 1)),
+    },
     { name: 'Training progress', cells: branches.map(({ training }) => formatShare(training)) },
   ];
   return (

@@ -11,13 +11,14 @@ import Scale from 'lucide-react-native/icons/scale';
 import Store from 'lucide-react-native/icons/store';
 import TrendingUpDown from 'lucide-react-native/icons/trending-up-down';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ListPage } from '@/components/layout/list-page';
 import { MoreMenu } from '@/components/layout/more-menu';
 import { GlyphButton } from '@/components/ui/glyph-button';
 import { GroupLabel } from '@/components/ui/group-label';
 import type { NothingYetProps } from '@/components/ui/read-states';
 import { Segments } from '@/components/ui/segments';
+import { useSettled } from '@/hooks/use-settled';
 import { callApi } from '@/src/lib/api/http';
 import { usePagedRead } from '@/src/lib/api/use-read';
 import { exportCsv } from '@/src/lib/export-csv';
@@ -66,7 +67,8 @@ export function NetworkScreen(): ReactElement {
   const filters = [...choices.regions, ...choices.tags];
 
   function download(): Promise<void> {
-    if (ranking && view !== 'ranking') return shareSheet(view, (view === 'regions' ? regionSheet : moverSheet)(ranking));
+    if (ranking && view !== 'ranking')
+      return shareSheet(view, (view === 'regions' ? regionSheet : moverSheet)(ranking));
     return exportCsv('ranking.csv', performanceApi.scoresCsv, { query });
   }
   async function selectWeak(): Promise<void> {
@@ -75,15 +77,36 @@ export function NetworkScreen(): ReactElement {
     setView('ranking');
   }
   function emptyState(): NothingYetProps {
-    if (ranking?.total) return { icon: TrendingUpDown, title: 'No branch has moved', message: 'A branch shows here when it is ranked in both periods.' };
-    if (filters.length > 0) return { icon: Store, title: 'No branch passes these filters', action: { label: 'Reset filters', onPress: () => setChoices(USUAL_RANKING) } };
-    return { icon: Store, title: 'No branches to rank yet', action: isHq && { label: 'Add a branch', onPress: () => router.push('/branches/new') } };
+    if (ranking?.total)
+      return {
+        icon: TrendingUpDown,
+        title: 'No branch has moved',
+        message: 'A branch shows here when it is ranked in both periods.',
+      };
+    if (filters.length > 0)
+      return {
+        icon: Store,
+        title: 'No branch passes these filters',
+        action: { label: 'Reset filters', onPress: () => setChoices(USUAL_RANKING) },
+      };
+    return {
+      icon: Store,
+      title: 'No branches to rank yet',
+      action: isHq && { label: 'Add a branch', onPress: () => router.push('/branches/new') },
+    };
   }
   function renderEntry(entry: Entry): ReactElement {
     if (typeof entry === 'string') return <GroupLabel text={entry} />;
     const by = ranking?.by ?? choices.by;
     if (!('branchId' in entry)) {
-      return <StandingCard title={entry.region ?? 'No region'} detail={countOf(entry.branches, 'branch', 'branches')} by={by} figures={entry} />;
+      return (
+        <StandingCard
+          title={entry.region ?? 'No region'}
+          detail={countOf(entry.branches, 'branch', 'branches')}
+          by={by}
+          figures={entry}
+        />
+      );
     }
     const { branchId } = entry;
     const press = (): void => (selected ? setSelected(toggled(selected, branchId)) : openScorecard(branchId));
@@ -94,7 +117,9 @@ export function NetworkScreen(): ReactElement {
     <GlyphButton icon={X} label="Stop selecting" variant="active" onPress={() => setSelected(undefined)} />
   ) : (
     <>
-      {ranking?.total ? <GlyphButton icon={ListChecks} label="Select branches" onPress={() => setSelected([])} /> : null}
+      {ranking?.total ? (
+        <GlyphButton icon={ListChecks} label="Select branches" onPress={() => setSelected([])} />
+      ) : null}
       <MoreMenu
         title="Performance"
         actions={[
@@ -110,11 +135,18 @@ export function NetworkScreen(): ReactElement {
       wide
       title="Performance"
       actions={actions}
-      search={{ label: 'Search branches', value: search, onChange: setSearch, beside: <RankingFilters value={choices} onChange={setChoices} /> }}
+      search={{
+        label: 'Search branches',
+        value: search,
+        onChange: setSearch,
+        beside: <RankingFilters value={choices} onChange={setChoices} />,
+      }}
       header={
         <>
           <PeriodBar shown={ranking} />
-          {ranking?.total && !selected ? <RankingSummary ranking={ranking} filters={filters} onSelectWeak={selectWeak} /> : null}
+          {ranking?.total && !selected ? (
+            <RankingSummary ranking={ranking} filters={filters} onSelectWeak={selectWeak} />
+          ) : null}
           {ranking?.total ? <Segments options={VIEWS} value={view} onChange={setView} /> : null}
         </>
       }

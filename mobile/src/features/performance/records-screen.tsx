@@ -26,13 +26,22 @@ import { MetricTrend } from './components/score-panel';
 import { fileStem } from './sharing';
 import { usePeriod } from './use-period';
 
-const SECTIONS = { tasksOnTime: 'tasks', task: 'tasks', auditScore: 'audits', auditItem: 'audits', issuesOnTime: 'issues', issueCategory: 'issues' };
+const SECTIONS = {
+  tasksOnTime: 'tasks',
+  task: 'tasks',
+  auditScore: 'audits',
+  auditItem: 'audits',
+  issuesOnTime: 'issues',
+  issueCategory: 'issues',
+};
 
 function LapseCard({ lapse, kind, branchId }: { lapse: Lapse; kind: LapseKind; branchId: string }): ReactElement {
   const timeZone = useBranches().zoneOf(branchId);
   const mayOpen = hasRole(useActor(), MANAGERS) || kind !== 'punctuality';
   const isShift = kind === 'punctuality';
-  const path = isShift ? `/clock/times?branchId=${branchId}&date=${lapse.date}` : `/${SECTIONS[kind]}/${lapse.recordId}`;
+  const path = isShift
+    ? `/clock/times?branchId=${branchId}&date=${lapse.date}`
+    : `/${SECTIONS[kind]}/${lapse.recordId}`;
   const hasTime = isShift || SECTIONS[kind] === 'tasks';
   const time = hasTime && lapse.dueAt ? ` ${wallClock(lapse.dueAt, timeZone).time}` : '';
   const outcome = lapseOutcome(kind, lapse, timeZone);
@@ -58,7 +67,11 @@ export function RecordsScreen({ branchId, kind, subject, weekday, from, to }: Re
   const read = usePagedRead(performanceApi.lapses, input, { branchId });
   const [query] = usePeriod();
   const part = PARTS.find((each) => each === kind);
-  const card = useRead(performanceApi.scorecard, { params: input.params, query }, { branchId, enabled: part !== undefined }).data;
+  const card = useRead(
+    performanceApi.scorecard,
+    { params: input.params, query },
+    { branchId, enabled: part !== undefined },
+  ).data;
   const name = useBranches().nameOf(branchId);
   const list = read.data;
   const summary = list && `${lapseCount(kind, list.total)}, ${periodName(list.period)}`;
@@ -84,7 +97,14 @@ export function RecordsScreen({ branchId, kind, subject, weekday, from, to }: Re
       keyOf={(lapse) => lapse.id}
       renderItem={(lapse) => <LapseCard lapse={lapse} kind={kind} branchId={branchId} />}
       empty={{ icon: CircleCheck, title: 'Nothing to put right', message: 'No record counts against the branch here.' }}
-      footer={list?.total ? <ActionButton label="Assign a task to improve this" onPress={() => assignToImprove([branchId], measure, `${summary}.`)} /> : null}
+      footer={
+        list?.total ? (
+          <ActionButton
+            label="Assign a task to improve this"
+            onPress={() => assignToImprove([branchId], measure, `${summary}.`)}
+          />
+        ) : null
+      }
     />
   );
 }

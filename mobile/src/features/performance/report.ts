@@ -26,7 +26,8 @@ function trendPicture({ trend }: Scorecard): string {
   if (values.filter((value) => value !== null).length < 2) return '';
   const scale = scaleFor(values, { left: 30, right: 672, top: 8, bottom: 108 }, values.length);
   const grid = scale.ticks.map(
-    (tick) => `<path d="M30 ${scale.y(tick)}H672" stroke="${color.line}"/><text x="0" y="${scale.y(tick) + 4}">${tick}</text>`,
+    (tick) =>
+      `<path d="M30 ${scale.y(tick)}H672" stroke="${color.line}"/><text x="0" y="${scale.y(tick) + 4}">${tick}</text>`,
   );
   return `<h2>Score over the previous seven days</h2>
     <svg viewBox="0 0 680 128" role="img" aria-label="Score by day: ${values.map(formatScore).join(', ')}">${grid.join('')}
@@ -49,7 +50,9 @@ export function branchReport(card: Scorecard, findings: Findings): string {
       formatValue(metric, card.medians[metric]),
     ]);
   });
-  const steps = findings.items.map(({ title, evidence }) => `<li>${element('b', title)}${element('small', evidence)}</li>`);
+  const steps = findings.items.map(
+    ({ title, evidence }) => `<li>${element('b', title)}${element('small', evidence)}</li>`,
+  );
   const beside = [
     `Visitors: ${formatAmount(footfall.visitors)}`,
     `Per rostered hour: ${formatAmount(footfall.perRosteredHour, 1)}`,

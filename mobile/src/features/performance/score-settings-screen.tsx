@@ -58,7 +58,11 @@ function SettingsForm({ settings }: { settings: ScoreSettings }): ReactElement {
     leaveScreen('/performance');
   }
   return (
-    <Page {...FRAME} intro="These apply to every branch, and to past periods too." footer={<FormFooter form={form} label="Save" save={save} />}>
+    <Page
+      {...FRAME}
+      intro="These apply to every branch, and to past periods too."
+      footer={<FormFooter form={form} label="Save" save={save} />}
+    >
       <DraftNotice form={form} />
       {PARTS.map((part) => (
         <Panel key={part} title={METRIC_NAMES[part]}>
@@ -70,7 +74,9 @@ function SettingsForm({ settings }: { settings: ScoreSettings }): ReactElement {
       ))}
       <Panel title="Hours to fix an issue">
         <Words tone="soft">An issue resolved within this time counts as fixed in time.</Words>
-        <Row top>{([3, 2, 1] as const).map((level) => box(`fixHours.severity${level}`, `Severity ${level}`, 'Hours to fix'))}</Row>
+        <Row top>
+          {([3, 2, 1] as const).map((level) => box(`fixHours.severity${level}`, `Severity ${level}`, 'Hours to fix'))}
+        </Row>
       </Panel>
       <ActionButton label="Fill in the defaults" variant="link" onPress={() => form.reset(DEFAULT_SETTINGS)} />
     </Page>

@@ -39,9 +39,17 @@ function ScorecardMenu({ card, findings }: { card: Scorecard; findings: Findings
           icon: Share2,
           onPress: () => shareFile(`${stem('report')}.html`, 'text/html', branchReport(card, findings)),
         },
-        { label: 'Export figures as CSV', icon: Download, onPress: () => shareSheet(stem('scorecard'), scorecardSheet(card)) },
+        {
+          label: 'Export figures as CSV',
+          icon: Download,
+          onPress: () => shareSheet(stem('scorecard'), scorecardSheet(card)),
+        },
         { label: 'Export trend as CSV', icon: ChartLine, onPress: () => shareSheet(stem('trend'), trendSheet(card)) },
-        branches.length > 1 && { label: 'Compare with other branches', icon: Columns3, onPress: () => openComparison([card.branchId]) },
+        branches.length > 1 && {
+          label: 'Compare with other branches',
+          icon: Columns3,
+          onPress: () => openComparison([card.branchId]),
+        },
       ]}
     />
   );
@@ -69,7 +77,10 @@ function Panels({ card, findings }: { card: Scorecard; findings: Read<Findings> 
 /** How a branch is doing, why that changed, and what to do next. */
 export function ScorecardScreen({ branchId }: { branchId: string }): ReactElement {
   const [query] = usePeriod();
-  const [input, options] = [{ params: { id: branchId }, query }, { ...RENEWED, branchId }];
+  const [input, options] = [
+    { params: { id: branchId }, query },
+    { ...RENEWED, branchId },
+  ];
   const read = useRead(performanceApi.scorecard, input, options);
   const findings = useRead(performanceApi.findings, input, options);
   const { nameOf } = useBranches();

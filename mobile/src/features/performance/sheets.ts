@@ -12,11 +12,19 @@ import { countText } from '@branchline/domain/performance/wording';
 export type Sheet = [header: string[], rows: Cell[][]];
 
 const metricNames = METRICS.map((metric) => METRIC_NAMES[metric]);
-const movement = (now: number | null, before: number | null): Cell[] => [rounded(now), rounded(before), shownChange(now, before)];
+const movement = (now: number | null, before: number | null): Cell[] => [
+  rounded(now),
+  rounded(before),
+  shownChange(now, before),
+];
 
 const BESIDE: [string, (figures: BranchFigures) => number | null, (figures: BranchFigures) => number | null][] = [
   ['Visitors', (each) => each.footfall.visitors, (each) => each.previousFootfall.visitors],
-  ['Visitors per rostered hour', (each) => each.footfall.perRosteredHour, (each) => each.previousFootfall.perRosteredHour],
+  [
+    'Visitors per rostered hour',
+    (each) => each.footfall.perRosteredHour,
+    (each) => each.previousFootfall.perRosteredHour,
+  ],
   ['Training progress', (each) => percentOf(each.training), () => null],
 ];
 

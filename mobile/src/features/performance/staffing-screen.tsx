@@ -35,10 +35,20 @@ const VIEWS = [
 
 function staffingText({ people, perPerson }: StaffingCell): string {
   if (people === null) return 'no roster';
-  return perPerson === null ? 'nobody rostered' : `${formatAmount(people, 1)} rostered, ${formatAmount(perPerson)} each`;
+  return perPerson === null
+    ? 'nobody rostered'
+    : `${formatAmount(people, 1)} rostered, ${formatAmount(perPerson)} each`;
 }
 
-function CellReadout({ branchId, staffing, cell }: { branchId: string; staffing: Staffing; cell: StaffingCell }): ReactElement {
+function CellReadout({
+  branchId,
+  staffing,
+  cell,
+}: {
+  branchId: string;
+  staffing: Staffing;
+  cell: StaffingCell;
+}): ReactElement {
   const plansShifts = hasRole(useActor(), MANAGERS);
   const next = nextWeekday(staffing.today, cell.weekday);
   return (
@@ -53,7 +63,12 @@ function CellReadout({ branchId, staffing, cell }: { branchId: string; staffing:
           </Words>
         </Column>
         {plansShifts ? (
-          <ActionButton label={`Plan ${formatDate(next, 'D MMM')}`} variant="soft" compact onPress={() => openShifts(branchId, next)} />
+          <ActionButton
+            label={`Plan ${formatDate(next, 'D MMM')}`}
+            variant="soft"
+            compact
+            onPress={() => openShifts(branchId, next)}
+          />
         ) : null}
       </Row>
     </Panel>
@@ -87,7 +102,9 @@ export function StaffingScreen({ branchId }: { branchId: string }): ReactElement
               icon={Grid3x3}
               title="No visitor counts yet"
               message={`There are none for ${periodName(period)}.`}
-              action={entersCounts && { label: 'Enter counts', onPress: () => router.push(`/traffic?branchId=${branchId}`) }}
+              action={
+                entersCounts && { label: 'Enter counts', onPress: () => router.push(`/traffic?branchId=${branchId}`) }
+              }
             />
           ) : (
             <>

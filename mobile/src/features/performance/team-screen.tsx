@@ -28,11 +28,17 @@ export function TeamScreen({ branchId }: { branchId: string }): ReactElement {
       label={name}
       title="The team"
       actions={people.length > 0 && <GlyphButton icon={Download} label="Export as CSV" onPress={download} />}
-      header={people.length > 0 && <Words tone="soft">Their work at this branch in the last {PERSON_CARD_DAYS} days.</Words>}
+      header={
+        people.length > 0 && <Words tone="soft">Their work at this branch in the last {PERSON_CARD_DAYS} days.</Words>
+      }
       read={read}
       items={people}
       keyOf={(person) => person.userId}
-      empty={{ icon: Users, title: 'Nobody works here yet', action: { label: 'Invite people', onPress: () => router.push('/people/invite') } }}
+      empty={{
+        icon: Users,
+        title: 'Nobody works here yet',
+        action: { label: 'Invite people', onPress: () => router.push('/people/invite') },
+      }}
       renderItem={(person) => (
         <Panel>
           <LineItem

@@ -14,7 +14,8 @@ interface ChartSurfaceProps {
 /** A drawing as wide as its card that reports where it is touched. A vertical drag still scrolls the page. */
 export function ChartSurface({ height, label, onTouch, children }: ChartSurfaceProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const touch = ({ nativeEvent }: GestureResponderEvent): void => onTouch(nativeEvent.locationX, nativeEvent.locationY, width);
+  const touch = ({ nativeEvent }: GestureResponderEvent): void =>
+    onTouch(nativeEvent.locationX, nativeEvent.locationY, width);
   return (
     <View
       accessible

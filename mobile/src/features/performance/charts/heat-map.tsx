@@ -23,7 +23,9 @@ export function HeatMap({ cells, shows, stretched, selected, onSelect }: HeatMap
   const columnOf = (width: number): number => (width - LEFT) / 7;
   const spoken = WEEKDAY_NAMES.map((name, index) => {
     const ofDay = cells.filter((cell) => cell.weekday === index + 1).sort((a, b) => a.hour - b.hour);
-    const values = ofDay.map((cell) => `${formatHour(cell.hour)} ${formatNumber(cell[shows])}${cell.peak ? ' peak' : ''}`);
+    const values = ofDay.map(
+      (cell) => `${formatHour(cell.hour)} ${formatNumber(cell[shows])}${cell.peak ? ' peak' : ''}`,
+    );
     return `${name}: ${values.join(', ') || 'no data'}`;
   });
   function touch(x: number, y: number, width: number): void {
@@ -49,7 +51,13 @@ export function HeatMap({ cells, shows, stretched, selected, onSelect }: HeatMap
           stroke={isStretched ? tint.bad.ink : color.ink}
           strokeWidth={cell.peak ? 1.25 : 0}
         />
-        <ChartText x={x + column / 2} y={y + ROW / 2 + 4} textAnchor="middle" strong={cell.peak} fill={isSelected ? color.onAccent : color.ink}>
+        <ChartText
+          x={x + column / 2}
+          y={y + ROW / 2 + 4}
+          textAnchor="middle"
+          strong={cell.peak}
+          fill={isSelected ? color.onAccent : color.ink}
+        >
           {`${value === null ? NO_VALUE : Math.round(value)}${isStretched ? '!' : ''}`}
         </ChartText>
       </G>

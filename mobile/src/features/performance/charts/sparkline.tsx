@@ -15,7 +15,14 @@ export function Sparkline({ values, width = 56 }: { values: (number | null)[]; w
   return (
     <View role="img" aria-label={`Trend from ${formatScore(known[0] ?? null)} to ${formatScore(known.at(-1) ?? null)}`}>
       <Svg width={width} height={HEIGHT}>
-        <Path d={linePath(values, scale)} fill="none" stroke={color.accent} strokeWidth={1.75} strokeLinecap="round" strokeLinejoin="round" />
+        <Path
+          d={linePath(values, scale)}
+          fill="none"
+          stroke={color.accent}
+          strokeWidth={1.75}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
       </Svg>
     </View>
   );

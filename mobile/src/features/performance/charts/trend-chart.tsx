@@ -52,7 +52,8 @@ export function TrendChart({ metric, dates, series, target }: TrendChartProps): 
   const chosen = touched && dates.includes(touched) ? dates.indexOf(touched) : last;
   const day = (index: number): string => formatDate(dates[index] ?? '', 'D MMM');
   const spoken = series.map(
-    ({ name, values }) => `${name}: ${values.map((value, index) => `${day(index)} ${formatValue(metric, value)}`).join(', ')}`,
+    ({ name, values }) =>
+      `${name}: ${values.map((value, index) => `${day(index)} ${formatValue(metric, value)}`).join(', ')}`,
   );
   function touch(x: number, _y: number, width: number): void {
     const { left, right } = plotOf(width);
@@ -75,7 +76,12 @@ export function TrendChart({ metric, dates, series, target }: TrendChartProps): 
           </G>
         ))}
         {(last > 1 ? [0, last >> 1, last] : [0, last]).map((index) => (
-          <ChartText key={index} x={scale.x(index)} y={HEIGHT - 4} textAnchor={index === 0 ? 'start' : index === last ? 'end' : 'middle'}>
+          <ChartText
+            key={index}
+            x={scale.x(index)}
+            y={HEIGHT - 4}
+            textAnchor={index === 0 ? 'start' : index === last ? 'end' : 'middle'}
+          >
             {day(index)}
           </ChartText>
         ))}
@@ -87,7 +93,14 @@ export function TrendChart({ metric, dates, series, target }: TrendChartProps): 
             <G key={index}>
               <Path d={linePath(values, scale)} fill="none" strokeLinejoin="round" {...STROKES[index]} />
               {value == null ? null : (
-                <Circle cx={x} cy={scale.y(value)} r={4} fill={color.surface} stroke={STROKES[index]?.stroke} strokeWidth={2} />
+                <Circle
+                  cx={x}
+                  cy={scale.y(value)}
+                  r={4}
+                  fill={color.surface}
+                  stroke={STROKES[index]?.stroke}
+                  strokeWidth={2}
+                />
               )}
             </G>
           );

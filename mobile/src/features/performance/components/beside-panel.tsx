@@ -22,10 +22,18 @@ export function BesidePanel({ card }: { card: Scorecard }): ReactElement {
     <Panel title="Beside the score">
       <Row top>
         <Figure label="Visitors" value={formatAmount(footfall.visitors)} detail={was(previousFootfall.visitors)} />
-        <Figure label="Training progress" value={formatShare(training)} detail={training.total > 0 ? `${formatCount(training)} modules` : undefined} />
+        <Figure
+          label="Training progress"
+          value={formatShare(training)}
+          detail={training.total > 0 ? `${formatCount(training)} modules` : undefined}
+        />
       </Row>
       <Row>
-        <Figure label="Visitors per rostered hour" value={formatAmount(footfall.perRosteredHour, 1)} detail={was(previousFootfall.perRosteredHour, 1)} />
+        <Figure
+          label="Visitors per rostered hour"
+          value={formatAmount(footfall.perRosteredHour, 1)}
+          detail={was(previousFootfall.perRosteredHour, 1)}
+        />
       </Row>
       <LineItem
         icon={Grid3x3}
@@ -34,7 +42,12 @@ export function BesidePanel({ card }: { card: Scorecard }): ReactElement {
         onPress={() => router.push(`/performance/${branchId}/staffing`)}
       />
       {seesTeam ? (
-        <LineItem icon={Users} title="The team" detail="Each person’s card" onPress={() => router.push(`/performance/${branchId}/team`)} />
+        <LineItem
+          icon={Users}
+          title="The team"
+          detail="Each person’s card"
+          onPress={() => router.push(`/performance/${branchId}/team`)}
+        />
       ) : null}
     </Panel>
   );

@@ -51,7 +51,9 @@ export function ChangePanel({ card }: { card: Scorecard }): ReactElement | null 
         )
       }
     >
-      <Words tone="soft">{change ? `${changeSentence(change)}.` : 'The period before has no score to compare with.'}</Words>
+      <Words tone="soft">
+        {change ? `${changeSentence(change)}.` : 'The period before has no score to compare with.'}
+      </Words>
       <Column gap="none">
         {change?.lines.map((line) => {
           const { cause } = line;

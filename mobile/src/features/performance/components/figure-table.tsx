@@ -21,7 +21,14 @@ export function FigureTable({ label, columns, rows }: FigureTableProps): ReactEl
           {columns.length > 2 ? '' : 'Measure'}
         </Words>
         {columns.map((column, index) => (
-          <Words key={index} role="columnheader" variant="captionStrong" tone="soft" numberOfLines={2} style={styles.cell}>
+          <Words
+            key={index}
+            role="columnheader"
+            variant="captionStrong"
+            tone="soft"
+            numberOfLines={2}
+            style={styles.cell}
+          >
             {column}
           </Words>
         ))}
@@ -32,7 +39,13 @@ export function FigureTable({ label, columns, rows }: FigureTableProps): ReactEl
             {name}
           </Words>
           {cells.map((cell, index) => (
-            <Words key={index} role="cell" variant={index === best ? 'strong' : 'body'} tone={index === best ? 'accent' : 'plain'} style={styles.cell}>
+            <Words
+              key={index}
+              role="cell"
+              variant={index === best ? 'strong' : 'body'}
+              tone={index === best ? 'accent' : 'plain'}
+              style={styles.cell}
+            >
               {cell}
             </Words>
           ))}

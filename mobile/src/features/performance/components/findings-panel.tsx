@@ -27,16 +27,28 @@ function Actions({ branchId, finding, period }: { branchId: string; finding: Fin
     return (
       <Row wrap>
         {plansShifts ? (
-          <ActionButton {...main} label={`Plan ${formatDate(finding.nextDate)}`} onPress={() => openShifts(branchId, finding.nextDate)} />
+          <ActionButton
+            {...main}
+            label={`Plan ${formatDate(finding.nextDate)}`}
+            onPress={() => openShifts(branchId, finding.nextDate)}
+          />
         ) : null}
-        <ActionButton {...other} label="See the hours" onPress={() => router.push(`/performance/${branchId}/staffing`)} />
+        <ActionButton
+          {...other}
+          label="See the hours"
+          onPress={() => router.push(`/performance/${branchId}/staffing`)}
+        />
       </Row>
     );
   }
   const { measure, title, evidence } = finding;
   return (
     <Row wrap>
-      <ActionButton {...main} label="Assign a task" onPress={() => assignToImprove([branchId], measure, `${title}. ${evidence}`)} />
+      <ActionButton
+        {...main}
+        label="Assign a task"
+        onPress={() => assignToImprove([branchId], measure, `${title}. ${evidence}`)}
+      />
       <ActionButton {...other} label="See the records" onPress={() => openRecords(branchId, measure, period)} />
     </Row>
   );

@@ -40,7 +40,10 @@ function PartRow({ card, part }: { card: Scorecard; part: Part }): ReactElement 
         <Sparkline values={card.trend.map((point) => point.parts[part])} width={104} />
       </Row>
       <Words variant="caption" tone="soft">
-        {facts.filter(Boolean).join(' · ').replace(/^./, (first) => first.toUpperCase())}
+        {facts
+          .filter(Boolean)
+          .join(' · ')
+          .replace(/^./, (first) => first.toUpperCase())}
       </Words>
       {value === null ? null : (
         <Row spread>

@@ -40,7 +40,12 @@ export function PeersPanel({ card }: { card: Scorecard }): ReactElement | null {
         />
       )}
       {best.length > 0 ? (
-        <ActionButton label="Compare with the best of them" variant="secondary" compact onPress={() => openComparison([card.branchId, ...best])} />
+        <ActionButton
+          label="Compare with the best of them"
+          variant="secondary"
+          compact
+          onPress={() => openComparison([card.branchId, ...best])}
+        />
       ) : null}
     </Panel>
   );

@@ -13,7 +13,10 @@ import { Words } from '@/components/ui/words';
 import { usePeriod } from '../use-period';
 
 const RANGE = 0;
-const OPTIONS = [...[7, 28, 90].map((days) => ({ value: days, label: `${days} days` })), { value: RANGE, label: 'Range' }];
+const OPTIONS = [
+  ...[7, 28, 90].map((days) => ({ value: days, label: `${days} days` })),
+  { value: RANGE, label: 'Range' },
+];
 const rangeSchema = object({
   from: calendarDate().required('Choose the first day'),
   to: calendarDate().required('Choose the last day'),

@@ -28,7 +28,15 @@ interface StandingCardProps {
 }
 
 /** A branch or a region in the network's lists. A desktop has room for all four parts. */
-export function StandingCard({ title, detail, by, figures, leading, selected, onPress }: StandingCardProps): ReactElement {
+export function StandingCard({
+  title,
+  detail,
+  by,
+  figures,
+  leading,
+  selected,
+  onPress,
+}: StandingCardProps): ReactElement {
   const { value, previousValue, parts, spark } = figures;
   const wide = useWideScreen();
   const card = (
@@ -73,7 +81,8 @@ export function StandingCard({ title, detail, by, figures, leading, selected, on
 type RankingCardProps = Pick<StandingCardProps, 'by' | 'selected' | 'onPress'> & { row: RankingRow };
 
 export function RankingCard({ row, ...card }: RankingCardProps): ReactElement {
-  const move = row.rank === null && row.value !== null ? 'Too few records to rank' : rankMove(row.rank, row.previousRank);
+  const move =
+    row.rank === null && row.value !== null ? 'Too few records to rank' : rankMove(row.rank, row.previousRank);
   const badge = (
     <View style={[styles.rank, card.selected === false && styles.unticked, card.selected && styles.ticked]}>
       {card.selected ? (
@@ -85,7 +94,15 @@ export function RankingCard({ row, ...card }: RankingCardProps): ReactElement {
       )}
     </View>
   );
-  return <StandingCard title={row.name} detail={[row.region, move].filter(Boolean).join(' · ')} figures={row} leading={badge} {...card} />;
+  return (
+    <StandingCard
+      title={row.name}
+      detail={[row.region, move].filter(Boolean).join(' · ')}
+      figures={row}
+      leading={badge}
+      {...card}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

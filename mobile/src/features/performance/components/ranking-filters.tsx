@@ -23,21 +23,34 @@ export const METRIC_OPTIONS = METRICS.map((value) => ({ value, label: METRIC_NAM
 const asOptions = (values: string[]) => values.map((value) => ({ value, label: value }));
 
 /** The button that opens the ranking's order and filters. */
-export function RankingFilters({ value, onChange }: { value: RankingChoices; onChange: (value: RankingChoices) => void }): ReactElement {
+export function RankingFilters({
+  value,
+  onChange,
+}: {
+  value: RankingChoices;
+  onChange: (value: RankingChoices) => void;
+}): ReactElement {
   const [open, setOpen] = useState(false);
   const { regions, tags } = useBranches();
   const isUsual = value.by === 'score' && !value.lowestFirst && value.regions.length + value.tags.length === 0;
   const change = (part: Partial<RankingChoices>): void => onChange({ ...value, ...part });
   return (
     <>
-      <GlyphButton icon={SlidersHorizontal} label="Sort and filter" variant={isUsual ? 'plain' : 'active'} onPress={() => setOpen(true)} />
+      <GlyphButton
+        icon={SlidersHorizontal}
+        label="Sort and filter"
+        variant={isUsual ? 'plain' : 'active'}
+        onPress={() => setOpen(true)}
+      />
       <Sheet
         open={open}
         onClose={() => setOpen(false)}
         title="Sort and filter"
         footer={
           <Row>
-            {isUsual ? null : <ActionButton label="Reset" variant="secondary" onPress={() => onChange(USUAL_RANKING)} />}
+            {isUsual ? null : (
+              <ActionButton label="Reset" variant="secondary" onPress={() => onChange(USUAL_RANKING)} />
+            )}
             <ActionButton label="Done" grow onPress={() => setOpen(false)} />
           </Row>
         }
@@ -45,10 +58,22 @@ export function RankingFilters({ value, onChange }: { value: RankingChoices; onC
         <ChoiceChips label="Rank by" options={METRIC_OPTIONS} value={value.by} onChange={(by) => change({ by })} />
         <TickRow label="Weakest first" value={value.lowestFirst} onChange={(lowestFirst) => change({ lowestFirst })} />
         {regions.length > 0 ? (
-          <MultiPickerBox label="Regions" placeholder="All regions" options={asOptions(regions)} value={value.regions} onChange={(picked) => change({ regions: picked })} />
+          <MultiPickerBox
+            label="Regions"
+            placeholder="All regions"
+            options={asOptions(regions)}
+            value={value.regions}
+            onChange={(picked) => change({ regions: picked })}
+          />
         ) : null}
         {tags.length > 0 ? (
-          <MultiPickerBox label="Tags" placeholder="Any tag" options={asOptions(tags)} value={value.tags} onChange={(picked) => change({ tags: picked })} />
+          <MultiPickerBox
+            label="Tags"
+            placeholder="Any tag"
+            options={asOptions(tags)}
+            value={value.tags}
+            onChange={(picked) => change({ tags: picked })}
+          />
         ) : null}
       </Sheet>
     </>

@@ -30,7 +30,12 @@ export function RankingSummary({ ranking, filters, onSelectWeak }: RankingSummar
         <Figure label="Target" value={formatValue(by, target)} />
       </Row>
       {belowTarget > 0 ? (
-        <ActionButton label={`Select ${countOf(belowTarget, 'branch', 'branches')} below target`} variant="soft" compact onPress={onSelectWeak} />
+        <ActionButton
+          label={`Select ${countOf(belowTarget, 'branch', 'branches')} below target`}
+          variant="soft"
+          compact
+          onPress={onSelectWeak}
+        />
       ) : null}
     </Panel>
   );

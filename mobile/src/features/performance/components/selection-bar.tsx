@@ -22,7 +22,11 @@ export function SelectionBar({ branchIds, by }: { branchIds: string[]; by: Metri
       {count > 1 && count <= MOST_COMPARED ? (
         <ActionButton label="Compare" variant="secondary" onPress={() => openComparison(branchIds)} />
       ) : null}
-      <ActionButton label={`Assign to ${countOf(count, 'branch', 'branches')}`} grow onPress={() => assignToImprove(branchIds, { kind: by })} />
+      <ActionButton
+        label={`Assign to ${countOf(count, 'branch', 'branches')}`}
+        grow
+        onPress={() => assignToImprove(branchIds, { kind: by })}
+      />
     </Row>
   );
 }

@@ -1,0 +1,44 @@
+import { toCsv } from '@branchline/domain/core/csv';
+import type { Scorecard } from '@branchline/domain/performance/records';
+import { EMPTY_TALLY, resultOf } from '@branchline/domain/performance/score';
+import { byPart, DEFAULT_SETTINGS } from '@branchline/domain/performance/settings';
+import { expect, test } from 'vitest';
+import { linePath, scaleFor } from './charts/geometry';
+import { branchReport } from './report';
+import { comparisonSheet, scorecardSheet } from './sheets';
+
+const period = { from: '2026-06-01', to: '2026-06-07' };
+const tally = { ...EMPTY_TALLY, tasksOnTime: { good: 212, total: 240 } };
+const current = resultOf(tally, DEFAULT_SETTINGS.weights);
+const footfall = { visitors: null, perRosteredHour: null };
+const card: Scorecard = {
+  ...{ branchId: '', name: '=Kadıköy <b>x</b>', period, previousPeriod: period, settings: DEFAULT_SETTINGS },
+  ...{ tally, current, previous: current, change: null, trend: [], lapses: byPart(() => 0) },
+  ...{ footfall, previousFootfall: footfall, training: { good: 0, total: 0 } },
+  ...{ rank: 1, previousRank: 1, ranked: 1, medians: { score: null, ...byPart(() => null) } },
+};
+
+test('the report keeps users’ text as text, and says where there is no data', () => {
+  const finding = {
+    kind: 'measure',
+    measure: { kind: 'task' },
+    title: '<i>Mop</i>',
+    evidence: '<u>',
+    cost: 1,
+  } as const;
+  const page = branchReport(card, { period, items: [finding] });
+  expect(page).not.toMatch(/<b>x|<i>|<u>/);
+  expect(page).toContain('<td>88.3%</td><td>212 of 240</td>');
+  expect(page).toContain('<td>Audits</td><td>No data</td>');
+});
+
+test('exported tables leave missing data blank and formulas inert', () => {
+  expect(toCsv(...scorecardSheet(card))).toContain('Tasks on time,88.3,88.3,0,90,,212 of 240\r\nAudits,,,,85,,\r\n');
+  expect(toCsv(...comparisonSheet([card]))).toContain(`"'=Kadıköy <b>x</b>",88.3`);
+});
+
+test('a trend line breaks at missing data', () => {
+  const values = [100, 90, null, 80];
+  const scale = scaleFor(values, { left: 0, right: 30, top: 0, bottom: 20 }, values.length);
+  expect(linePath(values, scale)).toBe('M0.0 0.0h0.01L10.0 10.0M30.0 20.0h0.01');
+});
