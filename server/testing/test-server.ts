@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { toInstant, type Instant } from '@branchline/domain/core/time';
 import { FEATURES } from '#server/features/index';
 import { readConfig } from '#server/platform/config';
+import type { DatabasePlace } from '#server/platform/database/database';
 import type { Feature } from '#server/platform/feature';
 import { startServer, type RunningServer } from '#server/server';
 import { apiClient, type ApiClient } from './api-client';
@@ -12,6 +13,8 @@ import { freshDatabase } from './postgres';
 export interface TestServerOptions {
   /** A PostgreSQL server to make a database on. Without it the database is embedded, in memory. */
   postgresUrl?: string;
+  /** Another place for the database, such as a folder, which the caller removes. */
+  database?: DatabasePlace;
   settings?: Record<string, string>;
   /** Added to the real features, for switches that exist only in tests. */
   extraFeatures?: Feature[];
@@ -29,7 +32,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const defaults = { PORT: '0', LOG_LEVEL: process.env.LOG_LEVEL ?? 'error', PHOTO_CHECK_MODEL: 'off', DATA_DIR };
   let frozen: number | undefined;
   const server = await startServer(readConfig({ ...defaults, ...options.settings }), {
-    database: options.postgresUrl ? { url: await freshDatabase(options.postgresUrl) } : { folder: null },
+    database: options.database ?? (options.postgresUrl ? { url: await freshDatabase(options.postgresUrl) } : { folder: null }),
     now: () => toInstant(frozen ?? Date.now()),
     features: [...FEATURES, ...(options.extraFeatures ?? [])],
     sweepEveryMinute: false,

@@ -6,6 +6,7 @@ export type Topic =
   | 'account'
   | 'alerts'
   | 'assignments'
+  | 'auditItems'
   | 'audits'
   | 'branches'
   | 'checklists'
