@@ -23,8 +23,8 @@ test('parts without data give their weight to the others', () => {
 });
 
 test('a change reads as its causes, largest first', () => {
-  const before = outOf1000({ tasksOnTime: 950, auditScore: 900, issuesOnTime: 800, punctuality: 900 });
-  const now = outOf1000({ tasksOnTime: 833, auditScore: 813, issuesOnTime: 800, punctuality: 933 });
+  const before = outOf1000({ tasksOnTime: 950, auditScore: 900, issuesOnTime: 802, punctuality: 900 });
+  const now = outOf1000({ tasksOnTime: 833, auditScore: 813, issuesOnTime: 802, punctuality: 933 });
   expect(changeSentence(explainChange(now, before, weights)!)).toBe(
     'Down 6.2: tasks −4.1, audits −2.6, punctuality +0.5',
   );
