@@ -66,7 +66,7 @@ export function FindingsPanel({ branchId, read }: { branchId: string; read: Read
             </Words>
             {items.length === 0 ? <Words>Nothing stands out. A pattern shows here once it has repeated.</Words> : null}
             {items.map((finding, index) => (
-              <Column key={finding.title} style={styles.finding}>
+              <Column key={finding.title} testID="finding" style={styles.finding}>
                 <Column gap="xs">
                   <Words variant="strong">
                     {index + 1}. {finding.title}
