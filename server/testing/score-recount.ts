@@ -74,7 +74,12 @@ function recount(raw: Raw, branch: Branch, { from, to }: Period, { weights, fixH
 }
 
 /** Holds the ranking, and one branch's scorecard and lists, equal to a recount. */
-export async function expectRecount(franchise: Franchise, branches: Branch[], focus: Branch, query: Period): Promise<void> {
+export async function expectRecount(
+  franchise: Franchise,
+  branches: Branch[],
+  focus: Branch,
+  query: Period,
+): Promise<void> {
   const { hq } = franchise;
   const raw = await readRaw(franchise);
   const input = { params: { id: focus.id }, query };
@@ -85,7 +90,10 @@ export async function expectRecount(franchise: Franchise, branches: Branch[], fo
     const rivals = branches.map((each) => at(each, period)).filter((each) => each.records >= 5);
     return score === null || records < 5 ? null : 1 + rivals.filter((each) => (each.score ?? 0) > score + 1e-9).length;
   }
-  const standingOf = (branch: Branch) => ({ rank: rankOf(branch, query), previousRank: rankOf(branch, card.previousPeriod) });
+  const standingOf = (branch: Branch) => ({
+    rank: rankOf(branch, query),
+    previousRank: rankOf(branch, card.previousPeriod),
+  });
 
   const { items } = await hq.call(api.scores, { query });
   for (const branch of branches) {
@@ -96,14 +104,22 @@ export async function expectRecount(franchise: Franchise, branches: Branch[], fo
   }
 
   const [now, before] = [at(focus, query), at(focus, card.previousPeriod)];
-  expect(card).toMatchObject({ current: { parts: now.parts }, previous: { parts: before.parts }, ...standingOf(focus) });
+  expect(card).toMatchObject({
+    current: { parts: now.parts },
+    previous: { parts: before.parts },
+    ...standingOf(focus),
+  });
   for (const { date, score } of card.trend) {
     const from = new Date(Date.parse(date) - 6 * 86_400_000).toISOString().slice(0, 10);
     expect(score).toEqual(near(at(focus, { from, to: date }).score));
   }
   for (const kind of PARTS) {
     const list = await hq.call(api.lapses, { ...input, query: { ...query, kind } });
-    expect([card.tally[kind].total, card.lapses[kind], list.items.length]).toEqual([now.total(kind), now.lapses(kind), now.lapses(kind)]);
+    expect([card.tally[kind].total, card.lapses[kind], list.items.length]).toEqual([
+      now.total(kind),
+      now.lapses(kind),
+      now.lapses(kind),
+    ]);
   }
   const change = now.score === null || before.score === null ? null : now.score - before.score;
   expect(card.change && sum(card.change.lines.map((line) => line.points))).toEqual(near(change));
