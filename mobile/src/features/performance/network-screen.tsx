@@ -61,7 +61,8 @@ export function NetworkScreen(): ReactElement {
   const [view, setView] = useState<View>('ranking');
   const [search, setSearch] = useState('');
   const [selected, setSelected] = useState<string[]>();
-  const query = { ...period, ...choices, q: useSettled(search.trim()) };
+  const [weakOnTop, setWeakOnTop] = useState(false);
+  const query = { ...period, ...choices, lowestFirst: choices.lowestFirst || weakOnTop, q: useSettled(search.trim()) };
   const read = usePagedRead(performanceApi.ranking, { query }, RENEWED);
   const ranking = read.data;
   const filters = [...choices.regions, ...choices.tags];
@@ -73,8 +74,12 @@ export function NetworkScreen(): ReactElement {
   }
   async function selectWeak(): Promise<void> {
     setSelected((await callApi(performanceApi.belowTarget, { query })).branchIds);
-    setChoices({ ...choices, lowestFirst: true });
+    setWeakOnTop(true);
     setView('ranking');
+  }
+  function stopSelecting(): void {
+    setSelected(undefined);
+    setWeakOnTop(false);
   }
   function emptyState(): NothingYetProps {
     if (ranking?.total)
@@ -114,7 +119,7 @@ export function NetworkScreen(): ReactElement {
   }
 
   const actions = selected ? (
-    <GlyphButton icon={X} label="Stop selecting" variant="active" onPress={() => setSelected(undefined)} />
+    <GlyphButton icon={X} label="Stop selecting" variant="active" onPress={stopSelecting} />
   ) : (
     <>
       {ranking?.total ? (

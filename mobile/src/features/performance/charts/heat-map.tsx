@@ -19,7 +19,8 @@ const [LEFT, TOP, ROW, GAP] = [38, 20, 28, 1.5];
 /** Weekdays across and hours down. Every cell prints its value, so that the shading is only a help. */
 export function HeatMap({ cells, shows, stretched, selected, onSelect }: HeatMapProps): ReactElement {
   const hours = [...new Set(cells.map((cell) => cell.hour))].sort((a, b) => a - b);
-  const most = Math.max(1, ...cells.map((cell) => cell[shows] ?? 0));
+  // The stretched hours have a look of their own, and would wash out the shades of the rest.
+  const most = Math.max(1, ...cells.map((cell) => (stretched.includes(cell) ? 0 : (cell[shows] ?? 0))));
   const columnOf = (width: number): number => (width - LEFT) / 7;
   const spoken = WEEKDAY_NAMES.map((name, index) => {
     const ofDay = cells.filter((cell) => cell.weekday === index + 1).sort((a, b) => a.hour - b.hour);
@@ -47,7 +48,7 @@ export function HeatMap({ cells, shows, stretched, selected, onSelect }: HeatMap
           height={ROW - 2 * GAP}
           rx={6}
           fill={isSelected ? color.ink : isStretched ? tint.bad.edge : color.accent}
-          fillOpacity={isSelected || isStretched ? 1 : 0.03 + 0.5 * ((value ?? 0) / most) ** 1.5}
+          fillOpacity={isSelected || isStretched ? 1 : 0.03 + 0.45 * ((value ?? 0) / most) ** 2}
           stroke={isStretched ? tint.bad.ink : color.ink}
           strokeWidth={cell.peak ? 1.25 : 0}
         />

@@ -117,7 +117,11 @@ export function TrendChart({ metric, dates, series, target }: TrendChartProps): 
       <Row wrap>
         <Words variant="captionStrong">7 days to {day(chosen)}</Words>
         {series.map(({ name, values }, index) => (
-          <Key key={index} look={STROKES[index]} text={`${name} ${formatValue(metric, values[chosen] ?? null)}`} />
+          <Key
+            key={index}
+            look={STROKES[index]}
+            text={(series.length > 1 ? `${name}: ` : '') + formatValue(metric, values[chosen] ?? null)}
+          />
         ))}
         {target === undefined ? null : <Key look={TARGET_STROKE} text="Target" />}
       </Row>

@@ -23,16 +23,14 @@ export function BesidePanel({ card }: { card: Scorecard }): ReactElement {
       <Row top>
         <Figure label="Visitors" value={formatAmount(footfall.visitors)} detail={was(previousFootfall.visitors)} />
         <Figure
-          label="Training progress"
-          value={formatShare(training)}
-          detail={training.total > 0 ? `${formatCount(training)} modules` : undefined}
-        />
-      </Row>
-      <Row>
-        <Figure
-          label="Visitors per rostered hour"
+          label="Per hour rostered"
           value={formatAmount(footfall.perRosteredHour, 1)}
           detail={was(previousFootfall.perRosteredHour, 1)}
+        />
+        <Figure
+          label="Training"
+          value={formatShare(training)}
+          detail={training.total > 0 ? formatCount(training) : undefined}
         />
       </Row>
       <LineItem

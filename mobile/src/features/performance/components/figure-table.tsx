@@ -58,7 +58,7 @@ export function FigureTable({ label, columns, rows }: FigureTableProps): ReactEl
 const styles = StyleSheet.create({
   head: { paddingBottom: space.sm },
   row: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: color.line },
-  nameBeside: { flex: 1.4 },
+  nameBeside: { flex: 1.6 },
   nameAbove: { width: '100%' },
-  cell: { flex: 1, paddingRight: space.xs },
+  cell: { flex: 1, paddingRight: space.sm },
 });

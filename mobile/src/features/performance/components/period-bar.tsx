@@ -1,6 +1,12 @@
 import { calendarDate } from '@branchline/domain/core/fields';
 import { countOf } from '@branchline/domain/core/text';
-import { lengthOf, periodName, resolvePeriod, type Period } from '@branchline/domain/performance/period';
+import {
+  lengthOf,
+  periodName,
+  resolvePeriod,
+  type Period,
+  type PeriodChoice,
+} from '@branchline/domain/performance/period';
 import { useState, type ReactElement } from 'react';
 import { object } from 'yup';
 import { FormField, FormFooter } from '@/components/form/form-field';
@@ -10,6 +16,7 @@ import { Sheet } from '@/components/layout/sheet';
 import { Column, Row } from '@/components/ui/flex';
 import { Segments } from '@/components/ui/segments';
 import { Words } from '@/components/ui/words';
+import { useSlow } from '@/hooks/use-slow';
 import { usePeriod } from '../use-period';
 
 const RANGE = 0;
@@ -39,8 +46,27 @@ function RangeForm({ initial, onDone }: { initial?: Period; onDone: (period: Per
   );
 }
 
+interface Shown {
+  period: Period;
+  previousPeriod?: Period;
+}
+
+/** The last answer stays on screen while another loads, or when offline. It must not pass for the one chosen. */
+function Dates({ shown: { period, previousPeriod }, choice }: { shown: Shown; choice: PeriodChoice }): ReactElement {
+  const isChosen = choice.days
+    ? choice.days === lengthOf(period)
+    : choice.from === period.from && choice.to === period.to;
+  const isBehind = useSlow(!isChosen);
+  const against = previousPeriod ? `, against the ${countOf(lengthOf(previousPeriod), 'day')} before` : '';
+  return (
+    <Words variant={isBehind ? 'captionStrong' : 'caption'} tone={isBehind ? 'caution' : 'soft'} centred>
+      {isBehind ? `Not loaded yet. Still showing ${periodName(period)}` : periodName(period) + against}
+    </Words>
+  );
+}
+
 /** Chooses the period. `shown` holds the dates that the server answered for. */
-export function PeriodBar({ shown }: { shown?: { period: Period; previousPeriod?: Period } }): ReactElement {
+export function PeriodBar({ shown }: { shown?: Shown }): ReactElement {
   const [choice, setChoice] = usePeriod();
   const [asking, setAsking] = useState(false);
   function chooseRange(period: Period): void {
@@ -54,12 +80,7 @@ export function PeriodBar({ shown }: { shown?: { period: Period; previousPeriod?
         value={choice.days ?? RANGE}
         onChange={(days) => (days === RANGE ? setAsking(true) : setChoice({ days }))}
       />
-      {shown ? (
-        <Words variant="caption" tone="soft" centred>
-          {periodName(shown.period)}
-          {shown.previousPeriod ? `, against the ${countOf(lengthOf(shown.previousPeriod), 'day')} before` : ''}
-        </Words>
-      ) : null}
+      {shown ? <Dates shown={shown} choice={choice} /> : null}
       <Sheet open={asking} onClose={() => setAsking(false)} title="Choose a range">
         <RangeForm initial={shown?.period} onDone={chooseRange} />
       </Sheet>

@@ -3,18 +3,21 @@ import { shownChange } from '@branchline/domain/performance/change';
 import { METRIC_NAMES, PARTS, type Metric } from '@branchline/domain/performance/measure';
 import type { RankingRow } from '@branchline/domain/performance/records';
 import { formatValue } from '@branchline/domain/performance/wording';
-import Check from 'lucide-react-native/icons/check';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Figure } from '@/components/ui/figure';
 import { Column, Row } from '@/components/ui/flex';
 import { Panel } from '@/components/ui/panel';
 import { Tappable } from '@/components/ui/tappable';
 import { Words } from '@/components/ui/words';
 import { useWideScreen } from '@/hooks/use-wide-screen';
-import { color, corner, space } from '@/src/lib/theme';
+import { color, space, tint } from '@/src/lib/theme';
 import { Sparkline } from '../charts/sparkline';
-import { ChangeTag, rankMove } from './change-tag';
+import { ChangeTag, rankMove, toneOfChange } from './change-tag';
 
 interface StandingCardProps {
   title: string;
@@ -80,26 +83,40 @@ export function StandingCard({
 
 type RankingCardProps = Pick<StandingCardProps, 'by' | 'selected' | 'onPress'> & { row: RankingRow };
 
+function RankMove({ row: { rank, previousRank } }: { row: RankingRow }): ReactElement | null {
+  const label = rankMove(rank, previousRank);
+  if (!label) return null;
+  const places = (previousRank ?? 0) - (rank ?? 0);
+  const Arrow = places > 0 ? ArrowUp : ArrowDown;
+  return (
+    <Row gap="none" accessible role="img" aria-label={label}>
+      <Arrow size={12} strokeWidth={2.5} color={tint[toneOfChange(places)].ink} />
+      <Words variant="caption" tone={toneOfChange(places)}>
+        {formatNumber(Math.abs(places))}
+      </Words>
+    </Row>
+  );
+}
+
 export function RankingCard({ row, ...card }: RankingCardProps): ReactElement {
-  const move =
-    row.rank === null && row.value !== null ? 'Too few records to rank' : rankMove(row.rank, row.previousRank);
-  const badge = (
-    <View style={[styles.rank, card.selected === false && styles.unticked, card.selected && styles.ticked]}>
-      {card.selected ? (
-        <Check size={18} strokeWidth={3} color={color.onAccent} />
-      ) : (
-        <Words variant="captionStrong" tone="soft">
-          {formatNumber(row.rank)}
-        </Words>
-      )}
-    </View>
+  const { selected } = card;
+  const Tick = selected ? SquareCheck : Square;
+  const details = [row.region, row.rank === null && row.value !== null && 'Too few records to rank'];
+  const leading = (
+    <>
+      {selected === undefined ? null : <Tick size={24} color={selected ? color.accent : color.inkQuiet} />}
+      <Column gap="none" style={styles.rank}>
+        <Words variant="strong">{formatNumber(row.rank)}</Words>
+        <RankMove row={row} />
+      </Column>
+    </>
   );
   return (
     <StandingCard
       title={row.name}
-      detail={[row.region, move].filter(Boolean).join(' · ')}
+      detail={details.filter(Boolean).join(' · ')}
       figures={row}
-      leading={badge}
+      leading={leading}
       {...card}
     />
   );
@@ -109,15 +126,5 @@ const styles = StyleSheet.create({
   card: { padding: space.md },
   parts: { flex: 2.4 },
   value: { minWidth: 54, alignItems: 'flex-end' },
-  rank: {
-    minWidth: 32,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.xs,
-    borderRadius: corner.small,
-    backgroundColor: color.sunken,
-  },
-  unticked: { backgroundColor: color.surface, borderWidth: 1.5, borderColor: color.inkQuiet },
-  ticked: { backgroundColor: color.accent },
+  rank: { minWidth: 32, alignItems: 'center' },
 });

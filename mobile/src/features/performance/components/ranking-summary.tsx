@@ -26,8 +26,8 @@ export function RankingSummary({ ranking, filters, onSelectWeak }: RankingSummar
       </Words>
       <Row top>
         <Figure label="Branches" value={formatNumber(total)} />
-        <Figure label="Network median" value={formatValue(by, median)} />
         <Figure label="Target" value={formatValue(by, target)} />
+        <Figure label="Network median" value={formatValue(by, median)} />
       </Row>
       {belowTarget > 0 ? (
         <ActionButton

@@ -50,14 +50,14 @@ export function ScorePanel({ card }: { card: Scorecard }): ReactElement {
         <Row top>
           <Figure label="Target" value={formatScore(target)} detail={current.score < target ? 'Not met' : 'Met'} />
           <Figure
-            label="Network median"
-            value={formatScore(medians.score)}
-            detail={medians.score === null ? 'Needs 5 branches' : undefined}
-          />
-          <Figure
             label="Rank"
             value={rank === null ? 'Unranked' : `${formatNumber(rank)} of ${formatNumber(card.ranked)}`}
             detail={rank === null ? 'Needs 5 records' : rankMove(rank, card.previousRank)}
+          />
+          <Figure
+            label="Network median"
+            value={formatScore(medians.score)}
+            detail={medians.score === null ? 'Needs 5 branches' : undefined}
           />
         </Row>
       )}
