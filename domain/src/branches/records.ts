@@ -5,6 +5,7 @@ export type BranchStatus = (typeof BRANCH_STATUSES)[number];
 
 /** Seven lists of opening windows, Monday first. An empty list is a closed day. */
 export type WeeklyHours = TimeWindow[][];
+export const MOST_WINDOWS_A_DAY = 4;
 
 /** Whole days, both ends included. */
 export interface Closure {
@@ -58,3 +59,26 @@ export const BRANCH_ENTRY_FIELDS = [
 ] as const;
 /** Enough of a branch to show its name, tell its time, or target it. */
 export type BranchEntry = Pick<Branch, (typeof BRANCH_ENTRY_FIELDS)[number]>;
+
+export interface ImportProblem {
+  /** As a spreadsheet numbers it. */
+  row: number;
+  message: string;
+}
+
+export interface ImportResult {
+  created: number;
+  /** Rows whose code is already known, including those that change nothing. */
+  updated: number;
+  unchanged: number;
+  /** With any problem nothing is saved, and the counts are 0. */
+  problems: ImportProblem[];
+  /** Headings of columns that hold nothing that a branch has. */
+  ignoredColumns: string[];
+  /** Managers who have no account here. The link is given once they are invited, when there is no mail server. */
+  invites: { email: string; url?: string }[];
+  /** The first rows as they were understood, new and changed ones first. */
+  sample: (Pick<Branch, 'name' | 'code' | 'addressText' | 'region' | 'timeZone' | 'hours' | 'archived'> & {
+    outcome: 'new' | 'changed' | 'unchanged';
+  })[];
+}

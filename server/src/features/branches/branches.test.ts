@@ -55,3 +55,28 @@ test('bad input names its fields', async () => {
   });
   await expect(addBranch({ name: 'a\u0000b' })).rejects.toMatchObject({ status: 400 });
 });
+
+test('a code that is taken, and a manager who cannot be one, are named at their fields', async () => {
+  const { addBranch, addPerson } = await newFranchise(server);
+  await addBranch({ name: 'Moda', code: 'ist-1' });
+  await expect(addBranch({ code: 'IST-1' })).rejects.toMatchObject({ fields: { code: 'Moda already has this code' } });
+  await Promise.all([addBranch({ code: '' }), addBranch({ code: '' })]);
+  for (const { id } of [await addPerson('staff'), (await newFranchise(server)).hq]) {
+    await expect(addBranch({ managerId: id })).rejects.toMatchObject({ fields: { managerId: expect.any(String) } });
+  }
+  const manager = await addPerson('manager');
+  const params = await addBranch({ managerId: manager.id });
+  expect(await manager.call(branchApi.read, { params })).toMatchObject({ managerId: manager.id });
+});
+
+test('hours are set for many branches at once, and an older edit loses', async () => {
+  const { hq, addBranch } = await newFranchise(server);
+  for (const region of ['Asia', 'Asia', 'Europe']) await addBranch({ region });
+  const target = { regions: ['asia'] };
+  const neverOpen = Array.from({ length: 7 }, () => []);
+  expect(await hq.call(branchApi.setHours, { body: { target, hours: neverOpen } })).toEqual({ changed: 2 });
+  const older = { target, hours: null, editedAt: '2020-01-01T00:00:00Z' };
+  expect(await hq.call(branchApi.setHours, { body: older })).toEqual({ changed: 0 });
+  const { items } = await hq.call(branchApi.list);
+  expect(items.map((branch) => branch.status).sort()).toEqual(['closed', 'closed', 'open']);
+});
