@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../core/time';
+import type { CalendarDate, Instant } from '../core/time';
 
 export interface TrafficCount {
   branchId: string;
@@ -15,4 +15,23 @@ export interface TrafficDay {
   hours: (number | null)[];
   total: number;
   lastCounterHour: number | null;
+}
+
+export interface FeedKey {
+  id: string;
+  name: string;
+  createdAt: Instant;
+  lastUsedAt: Instant | null;
+}
+
+export interface FeedResult {
+  accepted: number;
+  rejected: { index: number; message: string }[];
+}
+
+export interface BranchTraffic {
+  branchId: string;
+  /** Visitors a day, over the days that have counts. */
+  average: number;
+  days: number;
 }
