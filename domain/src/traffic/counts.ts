@@ -1,5 +1,6 @@
 import { ValidationError, type Schema } from 'yup';
-import { calendarDate, wholeNumber } from '../core/fields';
+import { distinct } from '../core/collections';
+import { calendarDate, UUID_PATTERN, wholeNumber } from '../core/fields';
 import type { FeedResult, TrafficCount } from './records';
 
 export const COMPARISON_DAYS = 7;
@@ -27,6 +28,20 @@ function checker<Value>(field: string, schema: Schema<Value>): (given: unknown) 
   return (given) => (seen.get(given) ?? seen.set(given, check(given)).get(given)) as Checked<Value>;
 }
 
+type Row = Record<string, unknown>;
+
+function branchNameIn({ branchId, branchCode }: Row): string {
+  const named = branchId ?? branchCode;
+  return typeof named === 'string' || typeof named === 'number' ? String(named).trim() : '';
+}
+
+/** What to look up for a batch, so that one counter's call does not load every branch. */
+export function branchesNamedIn(rows: readonly unknown[]): { ids: string[]; codes: string[] } {
+  // No code holds a NUL, and the database would refuse the whole batch over one.
+  const codes = distinct(rows.map((row) => branchNameIn((row ?? {}) as Row))).filter((name) => !name.includes('\0'));
+  return { ids: codes.filter((name) => UUID_PATTERN.test(name)), codes };
+}
+
 /** Splits a counter's batch into its good rows and the reason against each bad one. */
 export function sortFeed(
   rows: readonly unknown[],
@@ -38,10 +53,10 @@ export function sortFeed(
   const checkHour = checker('hour', countFields.hour);
   const checkVisitors = checker('visitors', countFields.visitors);
 
-  function read(row: Record<string, unknown>): FedCount | string {
-    const named = row.branchId ?? row.branchCode;
-    if (typeof named !== 'string' && typeof named !== 'number') return 'Give a branchId or a branchCode';
-    const branchId = (row.branchId == null ? byCode : byId).get(String(named).trim().toLowerCase());
+  function read(row: Row): FedCount | string {
+    const named = branchNameIn(row);
+    if (!named) return 'Give a branchId or a branchCode';
+    const branchId = (row.branchId == null ? byCode : byId).get(named.toLowerCase());
     if (!branchId) return `${row.branchId == null ? 'branchCode' : 'branchId'}: That branch was not found`;
     const [date, hour, visitors] = [checkDate(row.date), checkHour(row.hour), checkVisitors(row.visitors)];
     if (date.problem !== undefined) return date.problem;
@@ -53,7 +68,7 @@ export function sortFeed(
   const counts: FedCount[] = [];
   const rejected: FeedResult['rejected'] = [];
   rows.forEach((row, index) => {
-    const result = read((row ?? {}) as Record<string, unknown>);
+    const result = read((row ?? {}) as Row);
     if (typeof result === 'string') rejected.push({ index, message: result });
     else counts.push(result);
   });

@@ -1,6 +1,6 @@
 import { seesAllBranches, type Actor } from '../accounts/roles';
 import { formatDate } from '../core/format';
-import { daySpan, overlaps, type Span } from '../core/time';
+import { daySpan, overlaps, type CalendarDate, type Span } from '../core/time';
 import type { LeaveRequest } from './records';
 
 type Days = Pick<LeaveRequest, 'from' | 'to'>;
@@ -23,3 +23,6 @@ export const mayDecideLeave = (actor: Member, author: Member): boolean =>
     (actor.role === 'manager' &&
       (author.role === 'staff' || author.role === 'manager') &&
       author.branchIds.some((id) => actor.branchIds.includes(id))));
+
+export const mayWithdrawLeave = ({ state, from }: LeaveRequest, today: CalendarDate): boolean =>
+  state === 'pending' || (state === 'approved' && from > today);

@@ -43,5 +43,15 @@ export const traffic = `
   create trigger traffic_replaced after update on traffic_counts
     referencing new table as changed for each statement execute function summarise_traffic();
 
-  ${isolate('traffic_counts', 'traffic_days')}
+  create table feed_keys (
+    id uuid primary key,
+    ${ORG_ID},
+    name text not null,
+    key_hash text not null unique,
+    revoked boolean not null default false,
+    created_at timestamptz not null,
+    last_used_at timestamptz
+  );
+
+  ${isolate('traffic_counts', 'traffic_days', 'feed_keys')}
 `;

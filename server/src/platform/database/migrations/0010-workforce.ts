@@ -28,7 +28,8 @@ export const workforce = `
     date date not null,
     shift_id uuid,
     late boolean not null default false,
-    corrected_by uuid
+    corrected_by uuid,
+    turn integer not null default 0
   );
   create index clock_events_by_branch on clock_events (branch_id, date);
   create index clock_events_by_user on clock_events (user_id, at);

@@ -1,5 +1,5 @@
 import type { Instant } from '@branchline/domain/core/time';
-import type { TrafficCount, TrafficDay } from '@branchline/domain/traffic/records';
+import type { FeedKey, TrafficCount, TrafficDay } from '@branchline/domain/traffic/records';
 import type { TableOf } from '../table';
 
 declare module '../table' {
@@ -7,5 +7,6 @@ declare module '../table' {
     trafficCounts: TableOf<TrafficCount> & { recordedAt: Instant };
     /** Kept by a trigger on `trafficCounts`. */
     trafficDays: TableOf<TrafficDay>;
+    feedKeys: TableOf<FeedKey & { keyHash: string; revoked: boolean }, 'revoked'>;
   }
 }
