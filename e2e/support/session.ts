@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 export async function plantSession(page: Page, session: Session): Promise<void> {
   await page.goto('/app/metadata.json');
   await page.evaluate(({ accessToken, refreshToken, user, organisation }) => {
-    localStorage.setItem('tokens', JSON.stringify({ accessToken, refreshToken }));
+    localStorage.setItem('tokens', JSON.stringify({ accessToken, refreshToken, userId: user.id }));
     return new Promise((done) => {
       const opening = indexedDB.open('keyval-store');
       opening.addEventListener('upgradeneeded', () => opening.result.createObjectStore('keyval'));

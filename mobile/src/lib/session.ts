@@ -3,9 +3,12 @@ import type { Actor } from '@branchline/domain/accounts/roles';
 import { create } from 'zustand';
 import { defaultAddress } from './api/default-address';
 import { deviceStore } from './storage/device-store';
+import { parseStored } from './storage/key-value-store';
+import { joinTabs } from './storage/other-tabs';
 import { secretStore } from './storage/secret-store';
 
 type TokenPair = Pick<Session, 'accessToken' | 'refreshToken'>;
+type StoredTokens = TokenPair & { userId: string };
 export interface Account {
   user: User;
   organisation: Organisation | null;
@@ -25,35 +28,72 @@ export const useSession = create<SessionState>(() => ({
   account: null,
 }));
 
+const otherTabs = joinTabs('session', () => void followOtherTabs());
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** The tokens and the account are stored apart, so changes take turns and nobody reads one without the other. */
+function inTurn(change: () => Promise<void>): Promise<void> {
+  const done = lastChange.then(change);
+  lastChange = done.catch(() => undefined);
+  return done;
+}
+
 /** Needs no network, so the app opens signed in while offline. */
-export async function restoreSession(): Promise<void> {
-  const [address, tokens, account] = await Promise.all([
-    deviceStore.get('server-address'),
-    secretStore.get('tokens'),
-    deviceStore.get('account'),
-  ]);
-  useSession.setState({
-    restored: true,
-    serverAddress: address ?? defaultAddress(),
-    ...(tokens && account && { tokens: JSON.parse(tokens) as TokenPair, account: JSON.parse(account) as Account }),
+export const restoreSession = (): Promise<void> =>
+  inTurn(async () => {
+    const [address, storedTokens, storedAccount] = await Promise.all([
+      deviceStore.get('server-address'),
+      secretStore.get('tokens').catch(() => null),
+      deviceStore.get('account'),
+    ]);
+    const [tokens, account] = [parseStored<StoredTokens>(storedTokens), parseStored<Account>(storedAccount)];
+    // Stopped between the two halves of a sign-in, the store pairs one user's tokens with another's account.
+    const isWhole = tokens && account && tokens.userId === account.user.id;
+    useSession.setState({
+      restored: true,
+      serverAddress: address ?? defaultAddress(),
+      ...(isWhole ? { tokens, account } : { tokens: null, account: null }),
+    });
   });
+
+/** Takes over a sign-in, sign-out or refresh that another browser tab has stored. */
+export async function followOtherTabs(): Promise<void> {
+  await lastChange;
+  const stored = await secretStore.get('tokens');
+  if (parseStored<StoredTokens>(stored)?.refreshToken !== useSession.getState().tokens?.refreshToken) {
+    await restoreSession();
+  }
 }
 
-export async function keepAccount(account: Account): Promise<void> {
-  await deviceStore.set('account', JSON.stringify(account));
-  useSession.setState({ account });
-}
+/** Updates the signed-in account's details. An answer that arrives after its user has left is ignored. */
+export const keepAccount = (account: Account): Promise<void> =>
+  inTurn(async () => {
+    if (useSession.getState().account?.user.id !== account.user.id) return;
+    await deviceStore.set('account', JSON.stringify(account));
+    useSession.setState({ account });
+  });
 
-export async function keepSession({ accessToken, refreshToken, user, organisation }: Session): Promise<void> {
-  const tokens = { accessToken, refreshToken };
-  await secretStore.set('tokens', JSON.stringify(tokens));
-  useSession.setState({ tokens });
-  await keepAccount({ user, organisation });
-}
+export const keepSession = ({ accessToken, refreshToken, user, organisation }: Session): Promise<void> =>
+  inTurn(async () => {
+    const [tokens, account] = [
+      { accessToken, refreshToken, userId: user.id },
+      { user, organisation },
+    ];
+    await deviceStore.set('account', JSON.stringify(account));
+    await secretStore.set('tokens', JSON.stringify(tokens));
+    useSession.setState({ tokens, account });
+    otherTabs.tell('tokens');
+  });
 
-export async function forgetSession(): Promise<void> {
-  useSession.setState({ tokens: null, account: null });
-  await Promise.all([secretStore.remove('tokens'), deviceStore.remove('account')]);
+/** The user's queue and drafts stay on the device for their next sign-in. */
+export function forgetSession(): Promise<void> {
+  const signedOut = { tokens: null, account: null };
+  useSession.setState(signedOut);
+  return inTurn(async () => {
+    await Promise.all([secretStore.remove('tokens'), deviceStore.remove('account')]);
+    useSession.setState(signedOut);
+    otherTabs.tell('tokens');
+  });
 }
 
 export async function keepServerAddress(serverAddress: string): Promise<void> {

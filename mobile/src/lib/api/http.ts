@@ -1,19 +1,23 @@
 import { accountApi } from '@branchline/domain/accounts/api';
 import type { Session } from '@branchline/domain/accounts/records';
 import { urlOf, type AnyInput, type Endpoint, type InputOf, type ResultOf } from '@branchline/domain/core/endpoint';
-import { Refusal } from '@branchline/domain/core/refusal';
-import axios, { type AxiosRequestConfig } from 'axios';
-import { forgetSession, keepSession, useSession } from '../session';
+import { Refusal, tooLarge } from '@branchline/domain/core/refusal';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { followOtherTabs, forgetSession, keepSession, useSession } from '../session';
+import { parseStored } from '../storage/key-value-store';
+import { unreachable } from './failures';
+import { checkServer } from './reachability';
 
 export const TIMEOUT_MS = 15_000;
 
-/** No answer came. A refusal with status 0, so that every failure has one shape. */
-export const unreachable = (): Refusal =>
-  new Refusal(0, 'unreachable', 'Cannot reach the server. Check your connection and try again.');
+export { isPassing, unreachable } from './failures';
 
-/** Whether the same request may succeed later. */
-export const isPassing = (error: unknown): boolean =>
-  !(error instanceof Refusal) || [0, 401, 408, 429].includes(error.status) || error.status >= 500;
+function refusalIn({ status, data }: AxiosResponse<unknown>): Refusal | undefined {
+  const body = data instanceof ArrayBuffer ? parseStored(new TextDecoder().decode(data)) : data;
+  const { code, message, fields } = (body ?? {}) as Partial<Refusal>;
+  if (code && message) return new Refusal(status, code, message, fields);
+  return status === 413 ? tooLarge('That is too large for the server to take') : undefined;
+}
 
 async function exchange(config: AxiosRequestConfig, accessToken?: string): Promise<unknown> {
   const response = await axios
@@ -24,31 +28,38 @@ async function exchange(config: AxiosRequestConfig, accessToken?: string): Promi
       ...config,
       headers: { ...config.headers, ...(accessToken && { Authorization: `Bearer ${accessToken}` }) },
     })
-    .catch(() => Promise.reject(unreachable()));
-  if (response.status < 300) return response.data;
-  const { code, message, fields } = (response.data ?? {}) as Partial<Refusal>;
-  // An error in another shape is a proxy's or a Wi-Fi portal's, and says nothing about the request.
-  throw code && message ? new Refusal(response.status, code, message, fields) : unreachable();
+    .catch(() => undefined);
+  // A page, or an error in another shape, is a Wi-Fi portal's or a proxy's, and says nothing about the request.
+  if (response && response.status < 300 && !String(response.headers['content-type']).includes('text/html')) {
+    return response.data;
+  }
+  const refusal = response && refusalIn(response);
+  if (refusal) throw refusal;
+  void checkServer();
+  throw unreachable();
 }
 
 let renewal: Promise<void> | undefined;
 
-/** However many requests find the token expired together, it is refreshed once. */
-export function renewTokens(expiredToken: string | undefined): Promise<void> {
+async function renew(expiredToken: string | undefined): Promise<void> {
+  // Another tab may have done it already, and this tab's refresh token would then be spent.
+  await followOtherTabs();
   const { tokens } = useSession.getState();
-  if (!tokens || tokens.accessToken !== expiredToken) return Promise.resolve();
-  const isCurrent = (): boolean => useSession.getState().tokens === tokens;
-  renewal ??= exchange({ method: 'POST', url: accountApi.refresh.path, data: { refreshToken: tokens.refreshToken } })
-    .then(
-      (session) => (isCurrent() ? keepSession(session as Session) : undefined),
-      async (error: Refusal) => {
-        if (error.status === 401 && isCurrent()) await forgetSession();
-        throw error;
-      },
-    )
-    .finally(() => (renewal = undefined));
-  return renewal;
+  if (!tokens || tokens.accessToken !== expiredToken) return;
+  const isCurrent = (): boolean => useSession.getState().tokens?.refreshToken === tokens.refreshToken;
+  try {
+    const data = { refreshToken: tokens.refreshToken };
+    const session = await exchange({ method: 'POST', url: accountApi.refresh.path, data });
+    if (isCurrent()) await keepSession(session as Session);
+  } catch (error) {
+    if ((error as Refusal).status === 401 && isCurrent()) await forgetSession();
+    throw error;
+  }
 }
+
+/** However many requests find the token expired together, it is refreshed once. */
+export const renewTokens = (expiredToken: string | undefined): Promise<void> =>
+  (renewal ??= renew(expiredToken).finally(() => (renewal = undefined)));
 
 /** A request as the signed-in user. A 401 refreshes the tokens once and tries again. */
 export async function signedRequest(config: AxiosRequestConfig): Promise<unknown> {

@@ -1,7 +1,9 @@
 import type { LiveEvents } from '@branchline/domain/core/live-events';
+import { onlineManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
 import { useSession } from '../session';
 import { renewTokens } from './http';
+import { checkServer } from './reachability';
 
 /** Events that features can listen to. `connect` also fires after each reconnect: the moment to catch up. */
 type Heard = LiveEvents & { connect: () => void };
@@ -30,9 +32,13 @@ export function openLiveSocket(): () => void {
   });
   // socket.io does not reconnect by itself after the server has turned it away.
   function reconnect(delay: number): void {
+    clearTimeout(retry);
     if (!closed && !socket.active) retry = setTimeout(() => socket.connect(), delay);
   }
-  socket.on('disconnect', () => reconnect(0));
+  socket.on('disconnect', () => {
+    reconnect(0);
+    if (!closed) void checkServer();
+  });
   socket.on('connect_error', (error) => {
     if (error.message !== 'signed_out') return reconnect(3000);
     renewTokens(token).then(
@@ -43,7 +49,12 @@ export function openLiveSocket(): () => void {
   socket.on('connect', () => listeners.connect.forEach((listener) => listener()));
   socket.on('changed', (change) => listeners.changed.forEach((listener) => listener(change)));
   socket.on('notification', (record) => listeners.notification.forEach((listener) => listener(record)));
+  // Back in reach: connect now, and not when socket.io's own backoff ends.
+  const stopWatching = onlineManager.subscribe((online) => {
+    if (online && !socket.connected) socket.disconnect().connect();
+  });
   return () => {
+    stopWatching();
     closed = true;
     clearTimeout(retry);
     socket.close();

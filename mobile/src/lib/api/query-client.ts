@@ -1,7 +1,7 @@
 import type { Topic } from '@branchline/domain/core/endpoint';
 import type { ChangeEvent } from '@branchline/domain/core/live-events';
 import { QueryClient, type Query } from '@tanstack/react-query';
-import { isPassing } from './http';
+import { isPassing } from './failures';
 
 export interface ReadMeta extends Record<string, unknown> {
   topics: readonly Topic[];
@@ -21,6 +21,20 @@ function isTouchedBy({ topics, branchIds }: ChangeEvent, query: Query): boolean 
   return !meta.branchId || !branchIds || branchIds.includes(meta.branchId);
 }
 
+/** React Query lets a first load or a prefetch run on and counts its answer as fresh, though it began before the change. */
+export function markStale(predicate?: (query: Query) => boolean): Promise<void> {
+  for (const query of queryClient.getQueryCache().findAll({ predicate, fetchStatus: 'fetching' })) {
+    if (query.state.data !== undefined && query.isActive()) continue;
+    const again = () =>
+      queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }, { cancelRefetch: false });
+    query.promise?.then(
+      () => setTimeout(again),
+      () => undefined,
+    );
+  }
+  return queryClient.invalidateQueries({ predicate });
+}
+
 let waiting: ChangeEvent[] = [];
 let refreshing = false;
 
@@ -35,7 +49,7 @@ export async function refreshReads(change: ChangeEvent): Promise<void> {
     const predicate = (query: Query): boolean => changes.some((each) => isTouchedBy(each, query));
     const pause = (milliseconds: number) => new Promise((done) => setTimeout(done, milliseconds));
     // One slow read must not hold back the news for all the others.
-    await Promise.all([Promise.race([queryClient.invalidateQueries({ predicate }), pause(5000)]), pause(200)]);
+    await Promise.all([Promise.race([markStale(predicate), pause(5000)]), pause(200)]);
   }
   refreshing = false;
 }

@@ -19,7 +19,21 @@ export interface QueuedWrite {
   madeAt: Instant;
   state: 'waiting' | 'sent' | 'refused';
   sentAt?: number;
+  /** Why it was refused, or why the last try failed. */
   reason?: string;
+}
+
+/** A photo taken on this device. */
+export interface QueuedPhoto {
+  /** Its key on the server too. */
+  key: string;
+  order: number;
+  /** Relative to the photos folder, which may move. */
+  file: string;
+  state: 'waiting' | 'sent' | 'failed';
+  reason?: string;
+  /** The label of a write that went without this photo, until the user has seen that. */
+  missedBy?: string;
 }
 
 /** Narrows a write to one endpoint's input, for an overlay. */

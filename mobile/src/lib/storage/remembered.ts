@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { create } from 'zustand';
 import { deviceStore } from './device-store';
+import { parseStored } from './key-value-store';
 
 const useMemory = create<{ prefix: string; values: Record<string, unknown> }>(() => ({ prefix: '', values: {} }));
 
@@ -9,7 +10,7 @@ export async function loadRemembered(userId: string): Promise<void> {
   const prefix = `remembered/${userId}/`;
   const entries = await Promise.all(
     (await deviceStore.keys(prefix)).map(
-      async (key) => [key.slice(prefix.length), JSON.parse((await deviceStore.get(key)) ?? 'null') as unknown] as const,
+      async (key) => [key.slice(prefix.length), parseStored(await deviceStore.get(key))] as const,
     ),
   );
   useMemory.setState({ prefix, values: Object.fromEntries(entries) });

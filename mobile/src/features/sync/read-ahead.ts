@@ -1,0 +1,11 @@
+import { accountApi } from '@branchline/domain/accounts/api';
+import { branchApi } from '@branchline/domain/branches/api';
+import { prefetchRead } from '@/src/lib/api/use-read';
+import { useSession } from '@/src/lib/session';
+
+/** Fetches what forms and pickers need, so that they work offline before they have ever been opened. */
+export async function readAhead(): Promise<void> {
+  const role = useSession.getState().account?.user.role;
+  if (!role) return;
+  await Promise.all([prefetchRead(branchApi.directory), prefetchRead(accountApi.colleagues)]);
+}
