@@ -1,4 +1,5 @@
 import type { CalendarDate, Instant } from '../core/time';
+import type { Issue } from '../issues/records';
 
 export const CHECKLIST_TYPES = ['opening', 'general'] as const;
 export type ChecklistType = (typeof CHECKLIST_TYPES)[number];
@@ -41,6 +42,20 @@ export interface Audit {
   allNa: boolean;
 }
 
+export type PhotoMatch = 'match' | 'mismatch' | 'unsure';
+
+/** What the model made of one photo. A finished check with no `match` could not be run. */
+export interface PhotoCheck {
+  photoKey: string;
+  pending: boolean;
+  match: PhotoMatch | null;
+  /** How sure the model is that the photo shows its item, from 0 to 1. */
+  confidence: number | null;
+  note: string | null;
+  /** Another item of the checklist that the photo fits better. */
+  betterItemId: string | null;
+}
+
 export interface AuditItemResult extends Omit<ChecklistItem, 'id'> {
   auditId: string;
   itemId: string;
@@ -48,8 +63,16 @@ export interface AuditItemResult extends Omit<ChecklistItem, 'id'> {
   result: ItemMark | null;
   note: string;
   photoKeys: string[];
-  aiMatch: 'match' | 'mismatch' | 'unsure' | null;
+  /** One for each photo. The `ai…` fields and `needsReview` show the worst of them. */
+  checks: PhotoCheck[];
+  aiMatch: PhotoMatch | null;
   aiConfidence: number | null;
   aiNote: string | null;
   needsReview: boolean;
+}
+
+export interface AuditReport extends Audit {
+  items: AuditItemResult[];
+  /** The issues that its failed items opened. */
+  issues: Issue[];
 }

@@ -41,7 +41,8 @@ export const audits = `
     all_na boolean not null default false
   );
   create index audits_by_branch on audits (branch_id, date);
-  create index audits_by_org on audits (org_id, started_at, id);
+  create index audits_by_org on audits (org_id, date, started_at, id);
+  create index audit_drafts on audits (auditor_id) where state = 'draft';
 
   create table audit_items (
     ${ORG_ID},
@@ -54,6 +55,8 @@ export const audits = `
     result text,
     note text not null default '',
     photo_keys text[] not null default '{}',
+    checks jsonb not null default '[]',
+    checking_since timestamptz,
     ai_match text,
     ai_confidence double precision,
     ai_note text,
@@ -61,6 +64,7 @@ export const audits = `
     edited jsonb not null default '{}',
     primary key (audit_id, item_id)
   );
+  create index audit_items_checking on audit_items (checking_since) where checking_since is not null;
 
   ${isolate('checklist_templates', 'checklist_versions', 'audits', 'audit_items')}
 `;
