@@ -1,6 +1,7 @@
 import type { CalendarDate, Instant } from '../core/time';
 
-export type TaskState = 'pending' | 'in_progress' | 'done' | 'overdue';
+export const TASK_STATES = ['pending', 'in_progress', 'done', 'overdue'] as const;
+export type TaskState = (typeof TASK_STATES)[number];
 export const PRIORITIES = ['low', 'normal', 'high'] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
@@ -56,4 +57,41 @@ export interface StoredTask {
 
 export interface PlanTask extends StoredTask {
   state: TaskState;
+}
+
+export type TaskEventKind =
+  | 'seen'
+  | 'claimed'
+  | 'handed'
+  | 'released'
+  | 'ticked'
+  | 'unticked'
+  | 'proof_added'
+  | 'proof_removed'
+  | 'comment'
+  | 'blocked'
+  | 'unblocked'
+  | 'done'
+  | 'edited'
+  | 'extended'
+  | 'cancelled'
+  | 'excused'
+  | 'reminded'
+  | 'approved'
+  | 'sent_back'
+  | 'escalated';
+
+/** One line of a task's history. Comments are lines too. */
+export interface TaskEvent {
+  id: string;
+  kind: TaskEventKind;
+  /** Null when the server acted by itself. */
+  by: string | null;
+  at: Instant;
+  /** A step's text, a comment, a reason, or for `handed` the id of the new assignee. */
+  note: string;
+}
+
+export interface TaskWithHistory extends PlanTask {
+  history: TaskEvent[];
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from '../core/limits';
 import { derivedId } from '../core/ids';
 import type { Instant } from '../core/time';
 import type { PlanTask, StoredTask, TaskState, TaskStep } from './records';
@@ -34,3 +35,27 @@ export const freshSteps = (taskId: string, texts: readonly string[], firstPositi
     doneBy: null,
     doneAt: null,
   }));
+
+/** A step whose text is kept keeps its id and its tick. The others are withdrawn: a phone may hold ticks for them. */
+export function revisedSteps({ id, steps }: Pick<StoredTask, 'id' | 'steps'>, texts: readonly string[]): TaskStep[] {
+  const unmatched = [...steps];
+  let position = steps.length;
+  const current = texts.flatMap((text) => {
+    const index = unmatched.findIndex((step) => step.text === text);
+    if (index < 0) return freshSteps(id, [text], position++);
+    return unmatched.splice(index, 1).map(({ withdrawn, ...step }) => step);
+  });
+  return [...current, ...unmatched.map((step) => ({ ...step, withdrawn: true }))];
+}
+
+export const liveSteps = ({ steps }: Pick<StoredTask, 'steps'>): TaskStep[] => steps.filter((step) => !step.withdrawn);
+
+/** Still to be done: not finished, cancelled or excused. */
+export const isOpen = (task: Pick<StoredTask, 'doneAt' | 'cancelledAt' | 'excusedAt' | 'redoId'>): boolean =>
+  task.doneAt === null && isCounted(task);
+
+export const lacksProof = (task: Pick<StoredTask, 'proofRequired' | 'proofKeys'>): boolean =>
+  task.proofRequired && task.proofKeys.length === 0;
+
+export const titleFor = (input: { title?: string; description?: string; steps?: string[] }): string =>
+  input.title || input.description?.split('\n')[0]?.trim().slice(0, LIMITS.titleLength) || input.steps?.[0] || 'Task';

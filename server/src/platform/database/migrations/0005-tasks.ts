@@ -40,6 +40,23 @@ export const tasks = `
   create index tasks_by_plan on tasks (branch_id, date);
   create index tasks_by_assignment on tasks (assignment_id) where assignment_id is not null;
   create index tasks_unfinished on tasks (org_id, due_at) where counted and done_at is null;
+  create index tasks_by_org on tasks (org_id, date);
+  create index tasks_assigned_open on tasks (org_id, branch_id) where template_id is null and counted and done_at is null;
+  create index tasks_by_assignee on tasks (assignee_id) where assignee_id is not null and done_at is null;
+  create index tasks_awaiting_approval on tasks (org_id) where approval = 'pending';
 
-  ${isolate('tasks')}
+  create table task_events (
+    id uuid primary key,
+    ${ORG_ID},
+    task_id uuid not null,
+    kind text not null,
+    "by" uuid,
+    at timestamptz not null,
+    received_at timestamptz not null,
+    note text not null default '',
+    position bigint generated always as identity
+  );
+  create index task_events_by_task on task_events (task_id);
+
+  ${isolate('tasks', 'task_events')}
 `;

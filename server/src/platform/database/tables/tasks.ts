@@ -1,4 +1,5 @@
-import type { StoredTask } from '@branchline/domain/tasks/records';
+import type { Instant } from '@branchline/domain/core/time';
+import type { StoredTask, TaskEvent } from '@branchline/domain/tasks/records';
 import type { GeneratedAlways } from 'kysely';
 import type { Editable, TableOf } from '../table';
 
@@ -15,5 +16,6 @@ type Defaulted =
 declare module '../table' {
   interface Tables {
     tasks: TableOf<StoredTask, Defaulted, 'steps'> & Editable & { counted: GeneratedAlways<boolean> };
+    taskEvents: TableOf<TaskEvent & { taskId: string; receivedAt: Instant }> & { position: GeneratedAlways<number> };
   }
 }
