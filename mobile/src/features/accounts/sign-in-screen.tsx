@@ -1,23 +1,36 @@
-import { accountApi } from '@branchline/domain/accounts/api';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FormField, FormFooter } from '@/components/form/form-field';
-import { TextBox } from '@/components/form/text-box';
-import { useDraftForm } from '@/components/form/use-draft-form';
+import { Platform } from 'react-native';
 import { GatePage } from '@/components/layout/gate-page';
-import { callApi } from '@/src/lib/api/http';
-import { keepSession } from '@/src/lib/session';
+import { ActionButton } from '@/components/ui/action-button';
+import { Row } from '@/components/ui/flex';
+import { DemoEntry } from './components/demo-entry';
+import { ServerAddress } from './components/server-address';
+import { SignInForm } from './components/sign-in-form';
+import { SignOnButton } from './components/sign-on-button';
+import { useEntryOptions } from './use-entry';
 
 export function SignInScreen(): ReactElement {
-  const form = useDraftForm(accountApi.signIn.body, { email: '', password: '' });
+  const options = useEntryOptions();
   return (
     <GatePage title="Sign in" intro="Run every branch from one place.">
-      <FormField form={form} name="email">
-        {(field) => <TextBox label="Email" inputMode="email" autoCapitalize="none" autoComplete="email" {...field} />}
-      </FormField>
-      <FormField form={form} name="password">
-        {(field) => <TextBox label="Password" secureTextEntry autoComplete="current-password" {...field} />}
-      </FormField>
-      <FormFooter form={form} label="Sign in" save={(body) => callApi(accountApi.signIn, { body }).then(keepSession)} />
+      <SignInForm />
+      <SignOnButton />
+      {options?.demo ? <DemoEntry /> : null}
+      <Row gap="none" wrap>
+        {options?.signUp === false ? null : (
+          <ActionButton label="Sign up" variant="link" compact grow onPress={() => router.push('/sign-up')} />
+        )}
+        <ActionButton
+          label="Forgot password"
+          variant="link"
+          compact
+          grow
+          onPress={() => router.push('/forgot-password')}
+        />
+      </Row>
+      {/* A browser talks to the server that it was loaded from. */}
+      {Platform.OS === 'web' ? null : <ServerAddress />}
     </GatePage>
   );
 }

@@ -9,10 +9,19 @@ import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QuestionSheet } from '@/components/layout/ask-first';
 import { SheetHost } from '@/components/layout/sheet';
+import { keepAccountFresh } from '@/src/features/accounts/account-actions';
+import { AlertBanner } from '@/src/features/alerts/alert-banner';
 import { watchConnectivity } from '@/src/lib/api/connectivity';
 import { queryClient } from '@/src/lib/api/query-client';
+import { openWhenReady } from '@/src/lib/place/destination';
+import { LAUNCH_HREF, onLinkOpened } from '@/src/lib/place/launch';
 import { restoreSession, useSession } from '@/src/lib/session';
 import { corner, typeScale } from '@/src/lib/theme';
+
+/** The router opens a member's link by itself, but turns anyone else away to Sign-in. */
+function holdUntilSignedIn(href: string): void {
+  if (!useSession.getState().account?.organisation) openWhenReady(href);
+}
 
 export function RootLayout(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts({ Inter_500Medium, Inter_700Bold });
@@ -20,7 +29,11 @@ export function RootLayout(): ReactElement | null {
   const serverAddress = useSession((session) => session.serverAddress);
   const isMember = useSession((session) => Boolean(session.account?.organisation));
   const { top } = useSafeAreaInsets();
-  useEffect(() => void restoreSession(), []);
+  useEffect(() => {
+    void restoreSession().then(() => holdUntilSignedIn(LAUNCH_HREF));
+    return onLinkOpened(holdUntilSignedIn);
+  }, []);
+  useEffect(keepAccountFresh, []);
   useEffect(() => (restored ? watchConnectivity(serverAddress) : undefined), [restored, serverAddress]);
 
   if (!restored || !(fontsLoaded || fontError)) return null;
@@ -36,6 +49,7 @@ export function RootLayout(): ReactElement | null {
             <Stack.Screen name="(auth)" />
           </Stack.Protected>
         </Stack>
+        <AlertBanner />
         <QuestionSheet />
       </SheetHost>
       <FlashMessage

@@ -1,0 +1,1 @@
+export { SignOnScreen as default } from '@/src/features/accounts/sign-on-screen';

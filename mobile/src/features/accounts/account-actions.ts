@@ -1,0 +1,47 @@
+import { accountApi } from '@branchline/domain/accounts/api';
+import { inviteApi } from '@branchline/domain/people/api';
+import { router } from 'expo-router';
+import { callApi } from '@/src/lib/api/http';
+import { onLive } from '@/src/lib/api/live-socket';
+import { forgetLastScreen } from '@/src/lib/place/destination';
+import { forgetSession, keepAccount, useSession } from '@/src/lib/session';
+
+/** Takes up the server's view of the name, role, branches and organisation. */
+export async function refreshAccount(): Promise<void> {
+  const fresh = await callApi(accountApi.whoAmI);
+  const { account } = useSession.getState();
+  if (account?.user.id === fresh.user.id && JSON.stringify(account) !== JSON.stringify(fresh)) await keepAccount(fresh);
+}
+
+export async function acceptInvite(token: string): Promise<void> {
+  await callApi(inviteApi.accept, { body: { token } });
+  await refreshAccount();
+}
+
+/** A change of role or branches drops the socket, so reconnecting is the moment to look. */
+export function keepAccountFresh(): () => void {
+  // After a failure, the next connection tries again.
+  const refresh = (): void => void refreshAccount().catch(() => undefined);
+  const stops = [
+    onLive('connect', refresh),
+    onLive('changed', ({ topics }) => topics.includes('account') && refresh()),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Works offline too; the server then ends the session once it has gone unused for long enough. */
+export async function signOut(): Promise<void> {
+  forgetLastScreen();
+  const told = callApi(accountApi.signOut).catch(() => undefined);
+  // An expired token has to be renewed before the server listens, and that needs the session for a moment more.
+  await Promise.race([told, new Promise((done) => setTimeout(done, 1500))]);
+  await forgetSession();
+}
+
+/** Leaves a screen that a link opened, for the first screen that the session allows. */
+export function goToStart(): void {
+  const { account } = useSession.getState();
+  const start = account ? (account.organisation ? '/' : '/welcome') : '/sign-in';
+  // The router's guards learn of a new session with the next render.
+  setTimeout(() => router.dismissTo(start));
+}

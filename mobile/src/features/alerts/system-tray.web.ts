@@ -1,0 +1,3 @@
+import type { SystemTray } from './tray-types';
+
+export const systemTray = (): SystemTray | null => null;
