@@ -1,0 +1,1 @@
+export { EditIssueScreen as default } from '@/src/features/issues/issue-form-screen';

@@ -1,0 +1,1 @@
+export { IssueListScreen as default } from '@/src/features/issues/issue-list-screen';

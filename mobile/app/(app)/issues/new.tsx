@@ -1,0 +1,1 @@
+export { NewIssueScreen as default } from '@/src/features/issues/issue-form-screen';

@@ -1,0 +1,1 @@
+export { EditScheduleScreen as default } from '@/src/features/plans/schedule-form-screen';
