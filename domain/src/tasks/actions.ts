@@ -3,7 +3,7 @@ import { LIMITS } from '../core/limits';
 import { againstRule, notFound } from '../core/refusal';
 import type { Instant } from '../core/time';
 import type { StoredTask, TaskEventKind, TaskStep } from './records';
-import { lacksProof, liveSteps } from './state';
+import { lacksProof, liveSteps, stepsAt } from './state';
 
 // What people do to one task. The server saves the outcome, and the app shows the same one until it has synced.
 
@@ -56,13 +56,16 @@ function progress(before: StoredTask, { changes, events }: Outcome, stamp: Stamp
     seenAt: task.seenAt ?? stamp.at,
     startedAt: begun ? (task.startedAt ?? stamp.at) : null,
   };
-  const steps = liveSteps(task);
-  if (steps.length === 0 || steps.some((step) => !step.done) || lacksProof(task)) return { changes: started, events };
   // Ticks can arrive out of order: the work ended with the latest one.
-  const last = steps.reduce(
+  const last = task.steps.reduce(
     (latest, { doneAt, doneBy }) => (doneAt && doneBy && doneAt > latest.at ? { at: doneAt, by: doneBy } : latest),
     stamp,
   );
+  // Work that was finished before an edit arrived stays finished.
+  const finished = [liveSteps(task), stepsAt(task, last.at)].some(
+    (steps) => steps.length > 0 && steps.every((step) => step.done),
+  );
+  if (!finished || lacksProof(task, last.at)) return { changes: started, events };
   return { changes: { ...started, ...finishing(task, last) }, events: [...events, { kind: 'done' }] };
 }
 
@@ -87,8 +90,9 @@ export const tickStep =
 
 export const finishTask: TaskAction = (task, stamp) => {
   if (task.doneAt) return UNCHANGED;
-  if (lacksProof(task)) throw againstRule('proof_needed', 'Add a photo as proof before finishing this task');
-  const steps = task.steps.map((step) => (step.withdrawn || step.done ? step : marked(step, true, stamp)));
+  if (lacksProof(task, stamp.at)) throw againstRule('proof_needed', 'Add a photo as proof before finishing this task');
+  const left = stepsAt(task, stamp.at).filter((step) => !step.done);
+  const steps = task.steps.map((step) => (left.includes(step) ? marked(step, true, stamp) : step));
   return { changes: { steps, ...finishing(task, stamp) }, events: [{ kind: 'done' }] };
 };
 

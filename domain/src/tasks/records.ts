@@ -14,6 +14,9 @@ export interface TaskStep {
   /** The device time of the tick or untick that won. */
   editedAt?: Instant;
   withdrawn?: boolean;
+  /** When an edit added or withdrew it, which a device that was offline cannot have known. */
+  addedAt?: Instant;
+  withdrawnAt?: Instant;
 }
 
 /** A task as stored. Its state depends on the time, so it is worked out on read. */
@@ -33,6 +36,8 @@ export interface StoredTask {
   steps: TaskStep[];
   referenceKeys: string[];
   proofRequired: boolean;
+  /** Set when an edit asked for proof afterwards. Work that was finished before then needs none. */
+  proofAskedAt?: Instant | null;
   proofKeys: string[];
   approvalRequired: boolean;
   approval: 'pending' | 'approved' | 'sent_back' | null;

@@ -37,15 +37,19 @@ export const freshSteps = (taskId: string, texts: readonly string[], firstPositi
   }));
 
 /** A step whose text is kept keeps its id and its tick. The others are withdrawn: a phone may hold ticks for them. */
-export function revisedSteps({ id, steps }: Pick<StoredTask, 'id' | 'steps'>, texts: readonly string[]): TaskStep[] {
+export function revisedSteps(
+  { id, steps }: Pick<StoredTask, 'id' | 'steps'>,
+  texts: readonly string[],
+  at?: Instant,
+): TaskStep[] {
   const unmatched = [...steps];
   let position = steps.length;
   const current = texts.flatMap((text) => {
     const index = unmatched.findIndex((step) => step.text === text);
-    if (index < 0) return freshSteps(id, [text], position++);
-    return unmatched.splice(index, 1).map(({ withdrawn, ...step }) => step);
+    if (index < 0) return freshSteps(id, [text], position++).map((step) => ({ ...step, addedAt: at }));
+    return unmatched.splice(index, 1).map(({ withdrawn, withdrawnAt, ...step }) => step);
   });
-  return [...current, ...unmatched.map((step) => ({ ...step, withdrawn: true }))];
+  return [...current, ...unmatched.map((step) => ({ withdrawnAt: at, ...step, withdrawn: true }))];
 }
 
 export const liveSteps = ({ steps }: Pick<StoredTask, 'steps'>): TaskStep[] => steps.filter((step) => !step.withdrawn);
@@ -54,8 +58,15 @@ export const liveSteps = ({ steps }: Pick<StoredTask, 'steps'>): TaskStep[] => s
 export const isOpen = (task: Pick<StoredTask, 'doneAt' | 'cancelledAt' | 'excusedAt' | 'redoId'>): boolean =>
   task.doneAt === null && isCounted(task);
 
-export const lacksProof = (task: Pick<StoredTask, 'proofRequired' | 'proofKeys'>): boolean =>
-  task.proofRequired && task.proofKeys.length === 0;
+/** The steps that a task had at a time. */
+export const stepsAt = ({ steps }: Pick<StoredTask, 'steps'>, at: Instant): TaskStep[] =>
+  steps.filter(({ addedAt = '', withdrawn, withdrawnAt = '' }) => addedAt <= at && (!withdrawn || withdrawnAt > at));
+
+/** Whether missing proof stands in the way of finishing, now or at a device's earlier time. */
+export const lacksProof = (
+  task: Pick<StoredTask, 'proofRequired' | 'proofKeys' | 'proofAskedAt'>,
+  at?: Instant,
+): boolean => task.proofRequired && task.proofKeys.length === 0 && !(at && task.proofAskedAt && at < task.proofAskedAt);
 
 export const titleFor = (input: { title?: string; description?: string; steps?: string[] }): string =>
   input.title || input.description?.split('\n')[0]?.trim().slice(0, LIMITS.titleLength) || input.steps?.[0] || 'Task';

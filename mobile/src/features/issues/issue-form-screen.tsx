@@ -31,7 +31,11 @@ async function amendIssue(issue: Issue, values: IssueInput): Promise<void> {
     Object.entries(values).filter(([field, value]) => String(value) !== String(issue[field as keyof IssueInput])),
   );
   const photoKeys = values.photoKeys?.filter((key) => !issue.photoKeys.includes(key));
-  await saveWrite(issueApi.edit, { params: { id: issue.id }, body }, { label: `Edit issue: ${values.title}`, photoKeys });
+  await saveWrite(
+    issueApi.edit,
+    { params: { id: issue.id }, body },
+    { label: `Edit issue: ${values.title}`, photoKeys },
+  );
   leaveScreen(`/issues/${issue.id}`);
 }
 
@@ -65,7 +69,9 @@ function IssueForm({ issue, branchId }: { issue?: Issue; branchId?: string }): R
           <ChoiceChips<number>
             label="Severity"
             options={SEVERITY_OPTIONS}
-            hint={field.value === CRITICAL ? 'The branch will show Attention, and its manager and HQ are told.' : undefined}
+            hint={
+              field.value === CRITICAL ? 'The branch will show Attention, and its manager and HQ are told.' : undefined
+            }
             {...field}
           />
         )}
@@ -74,7 +80,9 @@ function IssueForm({ issue, branchId }: { issue?: Issue; branchId?: string }): R
         {(field) => <TextBox label="Description" hint="Optional" multiline {...field} />}
       </FormField>
       <FormField form={form} name="photoKeys">
-        {({ value = [], onChange }) => <PhotoField label="Photos" value={value} onChange={onChange} purpose={draftKey} />}
+        {({ value = [], onChange }) => (
+          <PhotoField label="Photos" value={value} onChange={onChange} purpose={draftKey} />
+        )}
       </FormField>
     </Page>
   );
@@ -82,7 +90,9 @@ function IssueForm({ issue, branchId }: { issue?: Issue; branchId?: string }): R
 
 export function NewIssueScreen(): ReactElement {
   const { branches } = useBranches();
-  const { branchId = branches.length === 1 ? branches[0]?.id : undefined } = useLocalSearchParams<{ branchId?: string }>();
+  const { branchId = branches.length === 1 ? branches[0]?.id : undefined } = useLocalSearchParams<{
+    branchId?: string;
+  }>();
   return <IssueForm key={branchId} branchId={branchId} />;
 }
 

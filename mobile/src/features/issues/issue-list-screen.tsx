@@ -41,11 +41,18 @@ export function IssueListScreen(): ReactElement {
       label={branchId ? nameOf(branchId) : undefined}
       actions={
         <>
-          {hasSeveral ? <BranchSwitch value={branchId} offerAll onChange={(id) => router.setParams({ branchId: id })} /> : null}
+          {hasSeveral ? (
+            <BranchSwitch value={branchId} offerAll onChange={(id) => router.setParams({ branchId: id })} />
+          ) : null}
           <GlyphButton icon={Plus} label="Log issue" variant="primary" onPress={logIssue} />
         </>
       }
-      search={{ label: 'Search issues', value: query, onChange: setQuery, beside: <IssueFilters value={choices} onChange={setChoices} /> }}
+      search={{
+        label: 'Search issues',
+        value: query,
+        onChange: setQuery,
+        beside: <IssueFilters value={choices} onChange={setChoices} />,
+      }}
       header={<Segments options={VIEWS} value={view} onChange={setView} />}
       read={read}
       items={read.data?.items ?? []}
@@ -53,7 +60,11 @@ export function IssueListScreen(): ReactElement {
       renderItem={(issue) => <IssueCard issue={issue} showBranch={hasSeveral && !branchId} />}
       empty={
         choices.severity || choices.category
-          ? { icon: SearchX, title: 'No issue fits these filters', action: { label: 'Clear filters', onPress: () => setChoices(ANY_ISSUE) } }
+          ? {
+              icon: SearchX,
+              title: 'No issue fits these filters',
+              action: { label: 'Clear filters', onPress: () => setChoices(ANY_ISSUE) },
+            }
           : {
               icon: CircleCheck,
               title: 'No issues here',

@@ -40,7 +40,11 @@ const moveTo = ({ id, title }: Issue, to: IssueState): Promise<void> =>
   queueWrite(issueApi.move, { params: { id }, body: { to } }, { label: `${MOVES[to].verb}: ${title}` });
 
 async function resolve(issue: Issue): Promise<void> {
-  const question = { title: 'Is it fixed?', message: 'A resolved issue cannot be reopened.', confirmLabel: 'Resolve issue' };
+  const question = {
+    title: 'Is it fixed?',
+    message: 'A resolved issue cannot be reopened.',
+    confirmLabel: 'Resolve issue',
+  };
   if (await askFirst({ ...question, danger: false })) await moveTo(issue, 'resolved');
 }
 
@@ -48,7 +52,13 @@ function MoveButtons({ issue }: { issue: Issue }): ReactElement {
   return (
     <Row>
       {issue.state === 'open' ? (
-        <ActionButton label="Start work" icon={Wrench} variant="secondary" grow onPress={() => moveTo(issue, 'in_progress')} />
+        <ActionButton
+          label="Start work"
+          icon={Wrench}
+          variant="secondary"
+          grow
+          onPress={() => moveTo(issue, 'in_progress')}
+        />
       ) : null}
       <ActionButton label="Resolve" icon={Check} grow onPress={() => resolve(issue)} />
     </Row>
@@ -81,7 +91,11 @@ function IssuePage({ issue }: { issue: Issue }): ReactElement {
         {issue.description ? <Words selectable>{issue.description}</Words> : null}
         {issue.photoKeys.length > 0 ? <PhotoStrip keys={issue.photoKeys} /> : null}
         {issue.sourceAuditId && hasRole(actor, LEADS) ? (
-          <LineItem icon={ClipboardCheck} title="Found in an audit" onPress={() => router.push(`/audits/${issue.sourceAuditId}`)} />
+          <LineItem
+            icon={ClipboardCheck}
+            title="Found in an audit"
+            onPress={() => router.push(`/audits/${issue.sourceAuditId}`)}
+          />
         ) : null}
       </Panel>
       <Panel title="History">

@@ -49,7 +49,9 @@ function BranchPlan({ branchId, day }: { branchId: string; day?: string }): Reac
       header={
         <>
           <DayStepper date={date} today={today} onChange={(next) => router.setParams({ date: next })} />
-          {tasks.length > 0 ? <PlanProgress title={plan.data?.closed ? 'Closed all day' : 'Progress'} tasks={tasks} /> : null}
+          {tasks.length > 0 ? (
+            <PlanProgress title={plan.data?.closed ? 'Closed all day' : 'Progress'} tasks={tasks} />
+          ) : null}
         </>
       }
       read={plan}
@@ -61,7 +63,10 @@ function BranchPlan({ branchId, day }: { branchId: string; day?: string }): Reac
         title: plan.data?.closed ? 'Closed all day' : 'Nothing planned',
         message: isPlannable ? 'A schedule fills the plan by itself, on the weekdays that it runs.' : undefined,
         action: isPlannable &&
-          hasRole(actor, MANAGERS) && { label: 'Add a schedule', onPress: () => router.push(`/schedules/new?branchId=${branchId}`) },
+          hasRole(actor, MANAGERS) && {
+            label: 'Add a schedule',
+            onPress: () => router.push(`/schedules/new?branchId=${branchId}`),
+          },
       }}
     />
   );

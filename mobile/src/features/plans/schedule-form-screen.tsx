@@ -36,9 +36,12 @@ function ScheduleForm({ template, branchId }: { template?: SeenTemplate; branchI
 
   async function save(values: TemplateInput): Promise<void> {
     const body = { ...values, ...reachOf(values) };
-    if (body.branchIds.length === 0 && !hasFilter(body.target)) throw invalidField('target', 'Choose at least one branch');
+    if (body.branchIds.length === 0 && !hasFilter(body.target))
+      throw invalidField('target', 'Choose at least one branch');
     const options = { label: `Save schedule: ${body.name}` };
-    await (template ? saveWrite(templateApi.edit, { params, body }, options) : saveWrite(templateApi.create, { body }, options));
+    await (template
+      ? saveWrite(templateApi.edit, { params, body }, options)
+      : saveWrite(templateApi.create, { body }, options));
     leaveScreen('/schedules');
   }
   const menu = template && (
@@ -109,7 +112,8 @@ export function NewScheduleScreen(): ReactElement {
 
 export function EditScheduleScreen(): ReactElement {
   const read = useSchedule(useLocalSearchParams<{ id: string }>().id);
-  if (read.data) return read.data.editable ? <ScheduleForm template={read.data} /> : <ScheduleOutline template={read.data} />;
+  if (read.data)
+    return read.data.editable ? <ScheduleForm template={read.data} /> : <ScheduleOutline template={read.data} />;
   return (
     <Page title="Schedule">
       <NotLoaded read={read} />

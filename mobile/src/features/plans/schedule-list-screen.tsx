@@ -26,7 +26,10 @@ export function ScheduleListScreen(): ReactElement {
   const read = useSchedules(archived, branchId);
   const matches = searchFor(query);
   const items = (read.data?.items ?? [])
-    .filter((template) => template.archived === archived && matches(foldText(`${template.name} ${describeReach(template, nameOf)}`)))
+    .filter(
+      (template) =>
+        template.archived === archived && matches(foldText(`${template.name} ${describeReach(template, nameOf)}`)),
+    )
     .sort((a, b) => compareNames(a.name, b.name));
   const toggle = (
     <GlyphButton

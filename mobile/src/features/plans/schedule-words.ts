@@ -13,6 +13,7 @@ export function describeDays(weekdays: readonly number[]): string {
 export function describeReach(template: ScheduleTemplate, nameOf: (branchId: string) => string): string {
   const { all, regions = [], tags = [], branchIds = [], excludeBranchIds = [] } = targetOf(template);
   const picked = branchIds.length > 2 ? [countOf(branchIds.length, 'branch', 'branches')] : branchIds.map(nameOf);
-  const named = all && regions.length + tags.length === 0 ? 'All branches' : [...regions, ...tags, ...picked].join(', ');
+  const named =
+    all && regions.length + tags.length === 0 ? 'All branches' : [...regions, ...tags, ...picked].join(', ');
   return excludeBranchIds.length > 0 ? `${named}, except ${excludeBranchIds.length}` : named;
 }

@@ -21,7 +21,10 @@ const drafted = (body: TemplateInput & { id: string }, { madeAt }: QueuedWrite):
 });
 const overlay = collectionOverlay(templateApi, drafted);
 
-export const useSchedules = (archived: boolean, branchId?: string): Read<Listing<SeenTemplate>> & { loadMore: () => void } =>
+export const useSchedules = (
+  archived: boolean,
+  branchId?: string,
+): Read<Listing<SeenTemplate>> & { loadMore: () => void } =>
   usePagedRead(templateApi.list, { query: { archived, branchId, limit: LIMITS.pageSize } }, { overlay });
 
 export function useSchedule(id: string): Read<SeenTemplate> {

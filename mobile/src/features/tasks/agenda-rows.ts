@@ -1,12 +1,23 @@
 import { groupBy } from '@branchline/domain/core/collections';
 import type { Instant } from '@branchline/domain/core/time';
-import { AGENDA_GROUPS, agendaGroup, compareByDue, compareByPriority, type AgendaGroup } from '@branchline/domain/tasks/agenda';
+import {
+  AGENDA_GROUPS,
+  agendaGroup,
+  compareByDue,
+  compareByPriority,
+  type AgendaGroup,
+} from '@branchline/domain/tasks/agenda';
 import type { PlanTask } from '@branchline/domain/tasks/records';
 
 export type TaskOrder = 'due' | 'priority';
 export type AgendaRow = { id: string; heading: string } | PlanTask;
 
-const HEADINGS: Record<AgendaGroup, string> = { overdue: 'Overdue', today: 'Today', upcoming: 'Upcoming', done: 'Done today' };
+const HEADINGS: Record<AgendaGroup, string> = {
+  overdue: 'Overdue',
+  today: 'Today',
+  upcoming: 'Upcoming',
+  done: 'Done today',
+};
 
 /** What a person can pick up: their own tasks, and those that are for anyone at the branch. */
 export const isForMe = ({ doneBy, assigneeId }: PlanTask, userId: string): boolean =>

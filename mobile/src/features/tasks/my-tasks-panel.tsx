@@ -25,12 +25,16 @@ function DueNow({ branchId }: { branchId: string }): ReactElement {
   const agenda = useAgenda(branchId, now);
   const elsewhere = (useMyTasks().data?.items ?? []).filter((task) => task.branchId !== branchId);
   const due = [...(agenda.data?.tasks ?? []), ...elsewhere]
-    .filter((task) => isForMe(task, me) && ['overdue', 'today'].includes(agendaGroup(task, zoneOf(task.branchId), now) ?? ''))
+    .filter(
+      (task) => isForMe(task, me) && ['overdue', 'today'].includes(agendaGroup(task, zoneOf(task.branchId), now) ?? ''),
+    )
     .sort(compareByDue);
   const label = due.length > MOST_SHOWN ? `See all ${countOf(due.length, 'task')}` : 'Open tasks';
   return (
     <Panel title="My tasks">
-      <Loaded read={agenda}>{() => due.length === 0 && <Words tone="soft">Nothing left for you to do today.</Words>}</Loaded>
+      <Loaded read={agenda}>
+        {() => due.length === 0 && <Words tone="soft">Nothing left for you to do today.</Words>}
+      </Loaded>
       {due.slice(0, MOST_SHOWN).map((task) => (
         <Tappable key={task.id} onPress={() => openTask(task)} style={styles.row}>
           <TaskSummary task={task} compact showBranch={task.branchId !== branchId} />

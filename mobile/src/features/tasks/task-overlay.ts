@@ -54,7 +54,8 @@ export function withTaskWrites(
     if (task) {
       const outcome = outcomeOf(task, write, writer);
       if (outcome !== UNCHANGED) tasks.set(task.id, withState({ ...task, ...outcome.changes }, now));
-      for (const { kind, note = '', id = write.key + kind } of outcome.events) events.push({ id, kind, note, ...stamp });
+      for (const { kind, note = '', id = write.key + kind } of outcome.events)
+        events.push({ id, kind, note, ...stamp });
     } else if (isWriteTo(write, taskApi.create)) {
       const { body } = write.input;
       const made = withState(draftTask(body.id ?? write.key, body, writer.zoneOf(body.branchId), stamp), now);

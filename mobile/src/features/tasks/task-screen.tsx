@@ -67,9 +67,11 @@ function TaskPage({ task }: { task: TaskWithHistory }): ReactElement {
   const ticked = steps.filter((step) => step.done).length;
   const track = (): void => router.push(`/assignments/${task.assignmentId}`);
   const menu = [
-    task.assignmentId !== null && mayManage(actor, task) && { label: 'Track the assignment', icon: ChartNoAxesColumn, onPress: track },
+    task.assignmentId !== null &&
+      mayManage(actor, task) && { label: 'Track the assignment', icon: ChartNoAxesColumn, onPress: track },
     open && mayReword(actor, task) && { label: 'Edit task', icon: Pencil, onPress: () => setSheet('edit') },
-    open && mayCancel(actor, task) && { label: 'Cancel task', icon: Ban, danger: true, onPress: () => confirmCancel(task) },
+    open &&
+      mayCancel(actor, task) && { label: 'Cancel task', icon: Ban, danger: true, onPress: () => confirmCancel(task) },
   ];
   const awaitsMe = task.approval === 'pending' && mayManage(actor, task);
   const footer = open ? ticked === steps.length && <Finish task={task} /> : awaitsMe && <ReviewActions task={task} />;
@@ -86,10 +88,24 @@ function TaskPage({ task }: { task: TaskWithHistory }): ReactElement {
       {open ? (
         <Row wrap>
           {mayHandOver(actor, task) ? (
-            <ActionButton label="Hand over" icon={UserRoundPlus} variant="secondary" compact grow onPress={() => setSheet('hand')} />
+            <ActionButton
+              label="Hand over"
+              icon={UserRoundPlus}
+              variant="secondary"
+              compact
+              grow
+              onPress={() => setSheet('hand')}
+            />
           ) : null}
           {task.blockedReason ? null : (
-            <ActionButton label="Can’t do this" icon={Hand} variant="secondary" compact grow onPress={() => setSheet('blocked')} />
+            <ActionButton
+              label="Can’t do this"
+              icon={Hand}
+              variant="secondary"
+              compact
+              grow
+              onPress={() => setSheet('blocked')}
+            />
           )}
         </Row>
       ) : null}

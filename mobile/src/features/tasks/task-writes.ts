@@ -22,7 +22,8 @@ export function markDone(task: StoredTask): Promise<void> {
 export const markSeen = (task: StoredTask): Promise<void> => queueWrite(taskApi.see, on(task), labelled('Seen', task));
 
 /** It waits for the answer, so that of two people who take a task at once the second hears so straight away. */
-export const takeTask = (task: StoredTask): Promise<unknown> => saveWrite(taskApi.claim, on(task), labelled('Take', task));
+export const takeTask = (task: StoredTask): Promise<unknown> =>
+  saveWrite(taskApi.claim, on(task), labelled('Take', task));
 
 export const handTask = (task: StoredTask, assigneeId: string | null): Promise<void> =>
   queueWrite(taskApi.edit, { ...on(task), body: { assigneeId } }, labelled('Hand over', task));
@@ -33,7 +34,11 @@ export const callOffTask = (task: StoredTask): Promise<void> =>
 export function setProof(task: StoredTask, keys: string[]): Promise<void> {
   const add = keys.filter((key) => !task.proofKeys.includes(key));
   const remove = task.proofKeys.filter((key) => !keys.includes(key));
-  return queueWrite(taskApi.prove, { ...on(task), body: { add, remove } }, { ...labelled('Proof', task), photoKeys: add });
+  return queueWrite(
+    taskApi.prove,
+    { ...on(task), body: { add, remove } },
+    { ...labelled('Proof', task), photoKeys: add },
+  );
 }
 
 export const sendComment = (task: StoredTask, text: string): Promise<void> =>
@@ -42,4 +47,5 @@ export const sendComment = (task: StoredTask, text: string): Promise<void> =>
 export const reportBlocked = (task: StoredTask, reason: string): Promise<void> =>
   queueWrite(taskApi.block, { ...on(task), body: { reason } }, labelled('Can’t do', task));
 
-export const carryOn = (task: StoredTask): Promise<void> => queueWrite(taskApi.unblock, on(task), labelled('Carry on', task));
+export const carryOn = (task: StoredTask): Promise<void> =>
+  queueWrite(taskApi.unblock, on(task), labelled('Carry on', task));

@@ -59,7 +59,10 @@ export function useAgenda(branchId: string, now: Instant): Read<Agenda> {
   const today = localDate(now, writer.zoneOf(branchId));
   const overlay = useCallback(
     (data: Agenda | undefined, writes: QueuedWrite[]) =>
-      data && { ...data, tasks: withTaskWrites(data.tasks, writes, writer, (task) => task.branchId === branchId).tasks },
+      data && {
+        ...data,
+        tasks: withTaskWrites(data.tasks, writes, writer, (task) => task.branchId === branchId).tasks,
+      },
     [branchId, writer],
   );
   const agenda = useRead(taskApi.agenda, { query: { branchId } }, { overlay });
@@ -85,7 +88,10 @@ export function useMyTasks(): Read<{ items: PlanTask[] }> {
 }
 
 /** Assigned work across all the user's branches. */
-export function useOverseenTasks(view: OversightView, search: string): Read<Listing<PlanTask>> & { loadMore: () => void } {
+export function useOverseenTasks(
+  view: OversightView,
+  search: string,
+): Read<Listing<PlanTask>> & { loadMore: () => void } {
   const writer = useWriter();
   const overlay = useCallback(
     (data: Listing<PlanTask> | undefined, writes: QueuedWrite[]) => {

@@ -1,4 +1,4 @@
-import { distinct, indexById } from '@branchline/domain/core/collections';
+import { distinct, groupBy, indexById } from '@branchline/domain/core/collections';
 import { notFound } from '@branchline/domain/core/refusal';
 import { deviceTime, type Instant } from '@branchline/domain/core/time';
 import type { Issue } from '@branchline/domain/issues/records';
@@ -6,6 +6,7 @@ import { CRITICAL, draftIssue, type NewIssue } from '@branchline/domain/issues/r
 import { sql } from 'kysely';
 import { notify } from '#server/features/alerts/notify';
 import { hqAdminIds, managerIdsOf } from '#server/features/alerts/recipients';
+import { attachMedia } from '#server/features/media/attach';
 import { insertMany, isAnyOf } from '#server/platform/database/bulk';
 import type { MemberWork } from '#server/platform/http/route';
 import { requireBranch } from '#server/platform/records/scope';
@@ -70,6 +71,10 @@ export async function logIssues(work: MemberWork, inputs: readonly (NewIssue & {
     requireBranch(work.actor, branch.id);
     return draftIssue(input, branch.timeZone, work.actor.id, deviceTime(input.at, work.now));
   });
+  const withPhotos = drafts.filter((issue) => issue.photoKeys.length > 0);
+  for (const [branchId, issues] of groupBy(withPhotos, (issue) => issue.branchId)) {
+    await attachMedia(work, distinct(issues.flatMap((issue) => issue.photoKeys)), { branchId });
+  }
   const rows = drafts.map((issue) => ({ ...issue, receivedAt: work.now }));
   const saved = indexById(
     await insertMany<'issues', { id: string }>(work.db, 'issues', rows, sql`on conflict do nothing returning id`),

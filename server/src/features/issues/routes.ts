@@ -5,6 +5,7 @@ import { issueApi } from '@branchline/domain/issues/api';
 import type { Issue, IssueState } from '@branchline/domain/issues/records';
 import { CRITICAL, mayEditIssue, movedIssue } from '@branchline/domain/issues/rules';
 import { branchStore } from '#server/features/branches/store';
+import { attachMedia } from '#server/features/media/attach';
 import { titleOrBranchHas } from '#server/features/tasks/title-search';
 import { route, type MemberWork, type Route } from '#server/platform/http/route';
 import { pageOf } from '#server/platform/records/paging';
@@ -49,6 +50,8 @@ export const issueRoutes: Route[] = [
     const { state, ...patch } = call.body;
     const { before, after } = await issueStore.merge(call, call.params.id, patch);
     if (!mayEditIssue(call.actor, before)) throw notAllowed();
+    const added = after.photoKeys.filter((key) => !before.photoKeys.includes(key));
+    await attachMedia(call, added, { branchId: after.branchId });
     const issue = state ? await move(call, after, state, patch.editedAt) : after;
     const worsened = issue.severity === CRITICAL && before.severity < CRITICAL && !issue.resolvedAt;
     await reportIssues(call, [issue], worsened ? [issue] : []);

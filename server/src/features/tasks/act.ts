@@ -8,6 +8,7 @@ import { draftTask, editTask, mayApply } from '@branchline/domain/tasks/editing'
 import type { PlanTask, StoredTask } from '@branchline/domain/tasks/records';
 import { withState } from '@branchline/domain/tasks/state';
 import { branchStore } from '#server/features/branches/store';
+import { attachMedia } from '#server/features/media/attach';
 import type { MemberWork } from '#server/platform/http/route';
 import { logTaskEvents } from './history';
 import { taskStore } from './store';
@@ -62,6 +63,7 @@ export async function addTask(work: MemberWork, input: NewTask): Promise<PlanTas
     if (branch.archived) throw invalidField('branchId', 'That branch is archived');
     if (input.assigneeId) await requireColleague(work, input.assigneeId, branch.id);
     const draft = draftTask(id, input, branch.timeZone, { by: work.actor.id, at: deviceTime(input.at, work.now) });
+    await attachMedia(work, draft.referenceKeys, { branchId: branch.id });
     const task = await taskStore.insert(work, { ...draft, steps: JSON.stringify(draft.steps) });
     await announceTask(work, task, branch.name);
     work.changed(['tasks'], [branch.id]);

@@ -4,6 +4,7 @@ import { tickStep, unblockTask, UNCHANGED, type TaskAction } from '@branchline/d
 import { taskApi } from '@branchline/domain/tasks/api';
 import { isDoer } from '@branchline/domain/tasks/editing';
 import { withState } from '@branchline/domain/tasks/state';
+import { attachMedia } from '#server/features/media/attach';
 import { route, type MemberWork, type Route } from '#server/platform/http/route';
 import { act, addTask, patchTask, winnersOf } from './act';
 import { historyOf } from './history';
@@ -45,6 +46,7 @@ export const taskRoutes: Route[] = [
 
   route(taskApi.prove, async (call) => {
     const task = await taskStore.lock(call, call.params.id);
+    await attachMedia(call, call.body.add ?? [], { branchId: task.branchId });
     return act(call, task, call.body.at, changeProof(call.body));
   }),
 ];

@@ -28,7 +28,9 @@ export function IssueCard({ issue, showBranch }: { issue: Issue; showBranch?: bo
             <Words variant="captionStrong" tone={severity.tone}>
               {severity.label}
             </Words>
-            {['', showBranch && nameOf(issue.branchId), issue.category, `${age} ago`].filter((part) => typeof part === 'string').join(' · ')}
+            {['', showBranch && nameOf(issue.branchId), issue.category, `${age} ago`]
+              .filter((part) => typeof part === 'string')
+              .join(' · ')}
           </Words>
         </Column>
         <Pill {...ISSUE_BADGES[issue.state]} dot />

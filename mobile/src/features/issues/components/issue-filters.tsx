@@ -17,16 +17,37 @@ export const ANY_ISSUE: IssueChoices = { severity: 0, category: '' };
 const SEVERITIES = [{ value: 0, label: 'Any' }, ...SEVERITY_OPTIONS];
 const CATEGORIES = [{ value: '', label: 'Any' }, ...ISSUE_CATEGORIES.map((value) => ({ value, label: value }))];
 
-export function IssueFilters({ value, onChange }: { value: IssueChoices; onChange: (choices: IssueChoices) => void }): ReactElement {
+export function IssueFilters({
+  value,
+  onChange,
+}: {
+  value: IssueChoices;
+  onChange: (choices: IssueChoices) => void;
+}): ReactElement {
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const variant = value.severity || value.category ? 'active' : 'plain';
   return (
     <>
       <GlyphButton icon={SlidersHorizontal} label="Filter issues" variant={variant} onPress={() => setOpen(true)} />
-      <Sheet open={open} onClose={close} title="Filter issues" footer={<ActionButton label="Show issues" onPress={close} />}>
-        <ChoiceChips<number> label="Severity" options={SEVERITIES} value={value.severity} onChange={(severity) => onChange({ ...value, severity })} />
-        <ChoiceChips label="Category" options={CATEGORIES} value={value.category} onChange={(category) => onChange({ ...value, category })} />
+      <Sheet
+        open={open}
+        onClose={close}
+        title="Filter issues"
+        footer={<ActionButton label="Show issues" onPress={close} />}
+      >
+        <ChoiceChips<number>
+          label="Severity"
+          options={SEVERITIES}
+          value={value.severity}
+          onChange={(severity) => onChange({ ...value, severity })}
+        />
+        <ChoiceChips
+          label="Category"
+          options={CATEGORIES}
+          value={value.category}
+          onChange={(category) => onChange({ ...value, category })}
+        />
       </Sheet>
     </>
   );

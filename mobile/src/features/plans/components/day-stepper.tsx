@@ -31,7 +31,11 @@ export function DayStepper({ date, today, onChange }: DayStepperProps): ReactEle
       <GlyphButton icon={ChevronRight} label="Next day" onPress={() => onChange(addDays(date, 1))} />
       <Sheet open={typed !== undefined} onClose={() => setTyped(undefined)} title="Go to a day">
         <WhenBox kind="date" label="Date" value={typed} onChange={setTyped} />
-        <ActionButton label="Show plan" disabled={!calendarDate().isValidSync(typed)} onPress={() => goTo(typed ?? date)} />
+        <ActionButton
+          label="Show plan"
+          disabled={!calendarDate().isValidSync(typed)}
+          onPress={() => goTo(typed ?? date)}
+        />
         <ActionButton label="Back to today" variant="secondary" onPress={() => goTo(today)} />
       </Sheet>
     </Row>

@@ -23,7 +23,11 @@ export function TaskSpecsField({ form }: { form: KeptForm<TemplateInput> }): Rea
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'tasks', keyName: 'key' });
   async function confirmRemove(index: number): Promise<void> {
     const { title, steps = [] } = form.getValues(`tasks.${index}`);
-    const question = { title: `Remove ${title || 'this task'}?`, message: 'Its steps go with it.', confirmLabel: 'Remove task' };
+    const question = {
+      title: `Remove ${title || 'this task'}?`,
+      message: 'Its steps go with it.',
+      confirmLabel: 'Remove task',
+    };
     if ((!title && steps.length === 0) || (await askFirst(question))) remove(index);
   }
   return (
@@ -32,7 +36,11 @@ export function TaskSpecsField({ form }: { form: KeptForm<TemplateInput> }): Rea
         <Panel
           key={key}
           title={`Task ${index + 1}`}
-          aside={fields.length > 1 && <GlyphButton icon={Trash2} label={`Remove task ${index + 1}`} onPress={() => void confirmRemove(index)} />}
+          aside={
+            fields.length > 1 && (
+              <GlyphButton icon={Trash2} label={`Remove task ${index + 1}`} onPress={() => void confirmRemove(index)} />
+            )
+          }
         >
           <FormField form={form} name={`tasks.${index}.title`}>
             {(field) => <TextBox label="Title" {...field} />}

@@ -13,7 +13,15 @@ import { reportBlocked } from '../task-writes';
 
 const isCommon = (reason: string): boolean => COMMON_REASONS.some((common) => common === reason);
 
-function ReasonField({ value, onChange, error }: { value: string; onChange: (reason: string) => void; error?: string }): ReactElement {
+function ReasonField({
+  value,
+  onChange,
+  error,
+}: {
+  value: string;
+  onChange: (reason: string) => void;
+  error?: string;
+}): ReactElement {
   const [inOwnWords, setInOwnWords] = useState(value !== '' && !isCommon(value));
   function choose(reason: string): void {
     setInOwnWords(reason === '');
@@ -23,11 +31,19 @@ function ReasonField({ value, onChange, error }: { value: string; onChange: (rea
     <>
       <Column gap="none" role="radiogroup" aria-label="Reason">
         {COMMON_REASONS.map((reason) => (
-          <TickRow key={reason} role="radio" label={reason} value={!inOwnWords && value === reason} onChange={() => choose(reason)} />
+          <TickRow
+            key={reason}
+            role="radio"
+            label={reason}
+            value={!inOwnWords && value === reason}
+            onChange={() => choose(reason)}
+          />
         ))}
         <TickRow role="radio" label="Something else" value={inOwnWords} onChange={() => inOwnWords || choose('')} />
       </Column>
-      {inOwnWords ? <TextBox label="What is in the way?" autoFocus value={value} onChange={onChange} error={error} /> : null}
+      {inOwnWords ? (
+        <TextBox label="What is in the way?" autoFocus value={value} onChange={onChange} error={error} />
+      ) : null}
     </>
   );
 }
@@ -36,8 +52,15 @@ export function BlockedSheet({ task, onClose }: { task: StoredTask; onClose: () 
   const form = useDraftForm(taskApi.block.body, { reason: '' }, `blocked.${task.id}`);
   const save = ({ reason }: { reason: string }): Promise<void> => reportBlocked(task, reason).then(onClose);
   return (
-    <Sheet open onClose={onClose} title="Why can’t it be done?" footer={<FormFooter form={form} label="Send reason" save={save} />}>
-      <Words tone="soft">{task.createdBy ? 'Whoever sent the task' : 'The branch manager'} is told, and can help.</Words>
+    <Sheet
+      open
+      onClose={onClose}
+      title="Why can’t it be done?"
+      footer={<FormFooter form={form} label="Send reason" save={save} />}
+    >
+      <Words tone="soft">
+        {task.createdBy ? 'Whoever sent the task' : 'The branch manager'} is told, and can help.
+      </Words>
       <FormField form={form} name="reason">
         {(field) => <ReasonField {...field} />}
       </FormField>

@@ -35,9 +35,13 @@ export function BranchAgenda({ branchId, actions }: { branchId: string; actions:
   const here = agenda.data?.tasks ?? [];
   const lists = { all: here, mine: [...here.filter((task) => isForMe(task, actor.id)), ...elsewhere] };
   const openIn = (tasks: PlanTask[]): string =>
-    agenda.data ? ` · ${tasks.filter((task) => isOpen(task) && agendaGroup(task, zoneOf(task.branchId), now)).length}` : '';
+    agenda.data
+      ? ` · ${tasks.filter((task) => isOpen(task) && agendaGroup(task, zoneOf(task.branchId), now)).length}`
+      : '';
   const matches = searchFor(query);
-  const shown = lists[whose].filter((task) => (showDone || !task.doneAt) && matches(foldText(`${task.title} ${task.description}`)));
+  const shown = lists[whose].filter(
+    (task) => (showDone || !task.doneAt) && matches(foldText(`${task.title} ${task.description}`)),
+  );
   const today = localDate(now, zoneOf(branchId));
 
   return (
@@ -50,7 +54,11 @@ export function BranchAgenda({ branchId, actions }: { branchId: string; actions:
         <>
           {isLead && !query ? <WorkLinks branchId={branchId} /> : null}
           {agenda.data && !query ? (
-            <PlanProgress title="Today’s plan" tasks={here.filter((task) => task.date === today)} onPress={() => openPlan(branchId)} />
+            <PlanProgress
+              title="Today’s plan"
+              tasks={here.filter((task) => task.date === today)}
+              onPress={() => openPlan(branchId)}
+            />
           ) : null}
           <Segments
             options={[

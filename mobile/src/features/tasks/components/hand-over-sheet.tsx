@@ -7,7 +7,10 @@ import { flashError } from '@/src/lib/feedback';
 import { handTask } from '../task-writes';
 
 export function HandOverSheet({ task, onClose }: { task: StoredTask; onClose: () => void }): ReactElement {
-  const options = [{ value: '', label: 'Anyone at the branch' }, ...personOptions(useColleagues().atBranch(task.branchId))];
+  const options = [
+    { value: '', label: 'Anyone at the branch' },
+    ...personOptions(useColleagues().atBranch(task.branchId)),
+  ];
   const current = task.assigneeId ?? '';
   function pick(userId: string): void {
     onClose();

@@ -35,10 +35,19 @@ export function ListOptions(): ReactElement {
   return (
     <>
       <GlyphButton icon={SlidersHorizontal} label="Sort and view" variant={variant} onPress={() => setOpen(true)} />
-      <Sheet open={open} onClose={close} title="Sort and view" footer={<ActionButton label="Show tasks" onPress={close} />}>
+      <Sheet
+        open={open}
+        onClose={close}
+        title="Sort and view"
+        footer={<ActionButton label="Show tasks" onPress={close} />}
+      >
         <ChoiceChips label="Sort by" options={ORDERS} value={choices.order} onChange={(order) => change({ order })} />
         <ChoiceChips label="View" options={LAYOUTS} value={choices.layout} onChange={(layout) => change({ layout })} />
-        <TickRow label="Show what was done today" value={choices.showDone} onChange={(showDone) => change({ showDone })} />
+        <TickRow
+          label="Show what was done today"
+          value={choices.showDone}
+          onChange={(showDone) => change({ showDone })}
+        />
       </Sheet>
     </>
   );

@@ -16,7 +16,11 @@ const VIEWS: Record<OversightView, { label: string; title: string; message: stri
     title: 'Nothing waits for you',
     message: 'Work to approve, blocked tasks and your own tasks appear here.',
   },
-  overdue: { label: 'Overdue', title: 'Nothing is overdue', message: 'Assigned work that misses its time appears here.' },
+  overdue: {
+    label: 'Overdue',
+    title: 'Nothing is overdue',
+    message: 'Assigned work that misses its time appears here.',
+  },
   open: { label: 'Open', title: 'No assigned work is open', message: 'Send a task to one branch or to all of them.' },
 };
 

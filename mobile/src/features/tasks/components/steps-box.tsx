@@ -20,5 +20,14 @@ export function StepsBox({ label = 'Steps', value = [], onChange, error }: Steps
   }
   // What is being typed keeps its blank lines and trailing spaces, until the value changes from outside.
   const text = stepsIn(typed).join('\n') === saved ? typed : saved;
-  return <TextBox label={label} hint="Optional. One step on each line." multiline value={text} onChange={change} error={error} />;
+  return (
+    <TextBox
+      label={label}
+      hint="Optional. One step on each line."
+      multiline
+      value={text}
+      onChange={change}
+      error={error}
+    />
+  );
 }

@@ -53,7 +53,9 @@ export function TaskBrief({ task }: { task: StoredTask }): ReactElement {
           icon={task.assigneeId || task.doneBy ? User : Users}
           title={task.doneAt ? `Done by ${who(task.doneBy)}` : owner}
           detail={task.doneAt ? formatMoment(task.doneAt, timeZone, now) : undefined}
-          trailing={mayTake ? <ActionButton label="Take it" variant="soft" compact onPress={() => takeTask(task)} /> : null}
+          trailing={
+            mayTake ? <ActionButton label="Take it" variant="soft" compact onPress={() => takeTask(task)} /> : null
+          }
         />
       </Column>
     </Panel>

@@ -48,7 +48,9 @@ function Facts({ task }: { task: StoredTask }): ReactElement {
       {owner === me ? <Fact icon={User} text="You" tone="accent" /> : null}
       {owner && owner !== me ? <Fact icon={User} text={nameOf(owner)} /> : null}
       {owner ? null : <Fact icon={Users} text="Anyone" />}
-      {open && steps.length > 0 ? <Fact icon={ListChecks} text={`${ticked} of ${countOf(steps.length, 'step')}`} /> : null}
+      {open && steps.length > 0 ? (
+        <Fact icon={ListChecks} text={`${ticked} of ${countOf(steps.length, 'step')}`} />
+      ) : null}
       {open && lacksProof(task) ? <Fact icon={Camera} text="Photo needed" /> : null}
       {open && task.redoOfId ? <Fact icon={Undo2} text="Redo" tone="caution" /> : null}
       {open && task.priority === 'high' ? <Fact icon={Flag} text="High priority" tone="bad" /> : null}

@@ -38,7 +38,10 @@ export function TaskFormSheet({ subject, onClose }: TaskFormSheetProps): ReactEl
   async function save({ title, steps, ...due }: InferType<typeof schema>): Promise<void> {
     const dueAt = instantAt(due.date, due.time, timeZone);
     if (task) {
-      const body = { ...(title !== task.title && { title }), ...((due.date !== date || due.time !== time) && { dueAt }) };
+      const body = {
+        ...(title !== task.title && { title }),
+        ...((due.date !== date || due.time !== time) && { dueAt }),
+      };
       await saveWrite(taskApi.edit, { params: { id: task.id }, body }, { label: `Edit task: ${title}` });
     } else {
       await saveWrite(taskApi.create, { body: { branchId, title, dueAt, steps } }, { label: `Add task: ${title}` });
@@ -46,7 +49,12 @@ export function TaskFormSheet({ subject, onClose }: TaskFormSheetProps): ReactEl
     onClose();
   }
   return (
-    <Sheet open onClose={onClose} title={task ? 'Edit task' : 'Add to the plan'} footer={<FormFooter form={form} label="Save task" save={save} />}>
+    <Sheet
+      open
+      onClose={onClose}
+      title={task ? 'Edit task' : 'Add to the plan'}
+      footer={<FormFooter form={form} label="Save task" save={save} />}
+    >
       <FormField form={form} name="title">
         {(field) => <TextBox label="Title" {...field} />}
       </FormField>

@@ -76,26 +76,57 @@ export function TaskHistory({ task }: { task: TaskWithHistory }): ReactElement {
   const [text, setText] = useRemembered<string | undefined>(`draft/comment.${task.id}`, undefined);
   const [unfolded, setUnfolded] = useState(false);
   const { history } = task;
-  const shown = history.filter(({ kind }, index) => unfolded || kind === 'comment' || index >= history.length - LATEST_SHOWN);
+  const shown = history.filter(
+    ({ kind }, index) => unfolded || kind === 'comment' || index >= history.length - LATEST_SHOWN,
+  );
   const comment = text?.trim();
   return (
     <Panel title="Comments and history">
       {shown.length < history.length ? (
-        <ActionButton label={`Show ${history.length - shown.length} earlier`} variant="link" compact onPress={() => setUnfolded(true)} />
+        <ActionButton
+          label={`Show ${history.length - shown.length} earlier`}
+          variant="link"
+          compact
+          onPress={() => setUnfolded(true)}
+        />
       ) : null}
       {shown.map((event) => (
         <HistoryLine key={event.id} event={event} when={formatMoment(event.at, timeZone, now)} />
       ))}
-      <TextBox label="Add a comment" multiline maxLength={LIMITS.longTextLength} value={text} onChange={setText} style={styles.input} />
+      <TextBox
+        label="Add a comment"
+        multiline
+        maxLength={LIMITS.longTextLength}
+        value={text}
+        onChange={setText}
+        style={styles.input}
+      />
       {comment ? (
-        <ActionButton label="Send comment" variant="soft" compact onPress={() => sendComment(task, comment).then(() => setText(undefined))} />
+        <ActionButton
+          label="Send comment"
+          variant="soft"
+          compact
+          onPress={() => sendComment(task, comment).then(() => setText(undefined))}
+        />
       ) : null}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  bubble: { paddingVertical: space.sm, paddingHorizontal: space.md, borderRadius: corner.input, backgroundColor: color.sunken },
-  dot: { width: 6, height: 6, marginTop: 5, marginHorizontal: (DISC - 6) / 2, borderRadius: corner.round, backgroundColor: color.lineStrong },
+  bubble: {
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: corner.input,
+    backgroundColor: color.sunken,
+  },
+  dot: {
+    width: 6,
+    height: 6,
+    marginTop: 5,
+    marginHorizontal: (DISC - 6) / 2,
+    borderRadius: corner.round,
+    backgroundColor: color.lineStrong,
+  },
   input: { minHeight: 64 },
 });

@@ -17,7 +17,8 @@ export function TaskNotice({ task }: { task: StoredTask }): ReactElement | null 
   }
   if (task.doneAt) return null;
   if (task.cancelledAt) return <Notice tone="neutral" message="This task was cancelled. You do not need to do it." />;
-  if (task.excusedAt) return <Notice tone="neutral" message="This task is excused. It does not count against the branch." />;
+  if (task.excusedAt)
+    return <Notice tone="neutral" message="This task is excused. It does not count against the branch." />;
   if (task.blockedReason) {
     return (
       <Notice tone="caution" message={`Can’t be done: ${task.blockedReason}`}>
@@ -28,7 +29,12 @@ export function TaskNotice({ task }: { task: StoredTask }): ReactElement | null 
   if (!redoOfId) return null;
   return (
     <Notice tone="caution" message="This is a redo of work that was sent back.">
-      <ActionButton label="See the first attempt" variant="secondary" compact onPress={() => openTask({ id: redoOfId })} />
+      <ActionButton
+        label="See the first attempt"
+        variant="secondary"
+        compact
+        onPress={() => openTask({ id: redoOfId })}
+      />
     </Notice>
   );
 }

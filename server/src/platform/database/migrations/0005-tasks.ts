@@ -17,6 +17,7 @@ export const tasks = `
     steps jsonb not null default '[]',
     reference_keys text[] not null default '{}',
     proof_required boolean not null default false,
+    proof_asked_at timestamptz,
     proof_keys text[] not null default '{}',
     approval_required boolean not null default false,
     approval text,
