@@ -4,11 +4,9 @@ import type { BranchFigures } from '@branchline/domain/performance/records';
 import { valueOf } from '@branchline/domain/performance/score';
 import { formatAmount, formatShare, formatValue } from '@branchline/domain/performance/wording';
 import Columns3 from 'lucide-react-native/icons/columns-3';
-import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
 import { ChoiceChips } from '@/components/form/choice-chips';
 import { Page } from '@/components/layout/page';
-import { GlyphButton } from '@/components/ui/glyph-button';
 import { Panel } from '@/components/ui/panel';
 import { Loaded, NothingYet } from '@/components/ui/read-states';
 import { BranchesPicker } from '@/src/features/branches/branch-picker';
@@ -21,7 +19,7 @@ import { TrendChart } from './charts/trend-chart';
 import { FigureTable } from './components/figure-table';
 import { PeriodBar } from './components/period-bar';
 import { METRIC_OPTIONS } from './components/ranking-filters';
-import { shareSheet } from './sharing';
+import { ExportButton } from './components/export-button';
 import { comparisonSheet } from './sheets';
 import { RENEWED, usePeriod } from './use-period';
 
@@ -76,12 +74,11 @@ export function ComparisonScreen(): ReactElement {
     if (ids.length <= MOST_COMPARED) setBranchIds(ids);
     else flashMessage('Up to four branches fit side by side. Untick one first.', 'caution');
   }
-  const download = (branches: BranchFigures[]) => void shareSheet('comparison', comparisonSheet(branches));
   return (
     <Page
       label="Performance"
       title="Compare branches"
-      actions={answer && <GlyphButton icon={Download} label="Export as CSV" onPress={() => download(answer.items)} />}
+      actions={answer && <ExportButton name={['comparison']} sheet={() => comparisonSheet(answer.items)} />}
     >
       <BranchesPicker value={branchIds} onChange={choose} />
       <PeriodBar shown={answer && { period: answer.period }} />

@@ -2,7 +2,7 @@ import type { Cell } from '@branchline/domain/core/csv';
 import { formatHour, WEEKDAY_NAMES } from '@branchline/domain/core/format';
 import { shownChange, toOneDecimal as rounded } from '@branchline/domain/performance/change';
 import { METRIC_NAMES, METRICS, type Metric } from '@branchline/domain/performance/measure';
-import type { BranchFigures, PersonFigures, Ranking, Scorecard } from '@branchline/domain/performance/records';
+import type { BranchFigures, Peers, PersonFigures, Ranking, Scorecard } from '@branchline/domain/performance/records';
 import { percentOf, targetOf, valueOf } from '@branchline/domain/performance/score';
 import type { StaffingCell } from '@branchline/domain/performance/staffing';
 import { countText } from '@branchline/domain/performance/wording';
@@ -58,6 +58,11 @@ export const comparisonSheet = (branches: BranchFigures[]): Sheet => [
     ...METRICS.map((metric) => rounded(valueOf(branch.current, metric))),
     ...BESIDE.map(([, now]) => rounded(now(branch))),
   ]),
+];
+
+export const peerSheet = ({ current }: Scorecard, { medians }: Peers): Sheet => [
+  ['Measure', 'This branch', 'Median of branches with similar traffic'],
+  METRICS.map((metric) => [METRIC_NAMES[metric], rounded(valueOf(current, metric)), rounded(medians[metric])]),
 ];
 
 export const regionSheet = ({ regions }: Ranking): Sheet => [

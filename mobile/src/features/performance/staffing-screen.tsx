@@ -8,13 +8,11 @@ import type { Staffing } from '@branchline/domain/performance/records';
 import { nextWeekday, type StaffingCell } from '@branchline/domain/performance/staffing';
 import { formatAmount } from '@branchline/domain/performance/wording';
 import { router } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import { useState, type ReactElement } from 'react';
 import { Page } from '@/components/layout/page';
 import { ActionButton } from '@/components/ui/action-button';
 import { Column, Row } from '@/components/ui/flex';
-import { GlyphButton } from '@/components/ui/glyph-button';
 import { Panel } from '@/components/ui/panel';
 import { Loaded, NothingYet } from '@/components/ui/read-states';
 import { Segments } from '@/components/ui/segments';
@@ -24,7 +22,7 @@ import { useRead } from '@/src/lib/api/use-read';
 import { useActor } from '@/src/lib/session';
 import { openShifts } from './actions';
 import { HeatMap } from './charts/heat-map';
-import { fileStem, shareSheet } from './sharing';
+import { ExportButton } from './components/export-button';
 import { staffingSheet } from './sheets';
 import { usePeriod } from './use-period';
 
@@ -87,12 +85,11 @@ export function StaffingScreen({ branchId }: { branchId: string }): ReactElement
   const stretched = stretchedPeaks(cells).cells;
   const selected = cells.find(({ weekday, hour }) => weekday === touched?.weekday && hour === touched.hour);
   const described = selected ?? stretched[0] ?? [...cells].sort((a, b) => b.visitors - a.visitors)[0];
-  const download = () => void shareSheet(fileStem(name, 'staffing'), staffingSheet(cells));
   return (
     <Page
       label={name}
       title="Staffing against traffic"
-      actions={described && <GlyphButton icon={Download} label="Export as CSV" onPress={download} />}
+      actions={described && <ExportButton name={[name, 'staffing']} sheet={() => staffingSheet(cells)} />}
       footer={read.data && described && <CellReadout branchId={branchId} staffing={read.data} cell={described} />}
     >
       <Loaded read={read}>

@@ -2,11 +2,9 @@ import { ROLE_NAMES } from '@branchline/domain/accounts/roles';
 import { performanceApi } from '@branchline/domain/performance/api';
 import { PERSON_CARD_DAYS } from '@branchline/domain/performance/wording';
 import { router } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { ListPage } from '@/components/layout/list-page';
-import { GlyphButton } from '@/components/ui/glyph-button';
 import { Initials } from '@/components/ui/initials';
 import { LineItem } from '@/components/ui/line-item';
 import { Panel } from '@/components/ui/panel';
@@ -14,7 +12,7 @@ import { Words } from '@/components/ui/words';
 import { useBranches } from '@/src/features/branches/use-branches';
 import { useRead } from '@/src/lib/api/use-read';
 import { PersonFigureGrid } from './components/person-figure-grid';
-import { fileStem, shareSheet } from './sharing';
+import { ExportButton } from './components/export-button';
 import { teamSheet } from './sheets';
 
 /** The card of everyone who works at a branch. */
@@ -22,12 +20,11 @@ export function TeamScreen({ branchId }: { branchId: string }): ReactElement {
   const read = useRead(performanceApi.team, { params: { id: branchId } }, { branchId });
   const name = useBranches().nameOf(branchId);
   const people = read.data?.items ?? [];
-  const download = () => void shareSheet(fileStem(name, 'team'), teamSheet(people));
   return (
     <ListPage
       label={name}
       title="The team"
-      actions={people.length > 0 && <GlyphButton icon={Download} label="Export as CSV" onPress={download} />}
+      actions={people.length > 0 && <ExportButton name={[name, 'team']} sheet={() => teamSheet(people)} />}
       header={
         people.length > 0 && <Words tone="soft">Their work at this branch in the last {PERSON_CARD_DAYS} days.</Words>
       }

@@ -10,7 +10,9 @@ import { Panel } from '@/components/ui/panel';
 import { Words } from '@/components/ui/words';
 import { useRead } from '@/src/lib/api/use-read';
 import { openComparison } from '../actions';
+import { peerSheet } from '../sheets';
 import { RENEWED, usePeriod } from '../use-period';
+import { ExportButton } from './export-button';
 import { FigureTable } from './figure-table';
 
 /** The branch beside those with about as many visitors. It shows nothing until there are counts. */
@@ -22,7 +24,12 @@ export function PeersPanel({ card }: { card: Scorecard }): ReactElement | null {
   const traffic = `about ${formatAmount(peers.visitorsPerDay)} visitors a day`;
   const best = items.slice(0, MOST_COMPARED - 1).map((peer) => peer.branchId);
   return (
-    <Panel title="Branches with similar traffic">
+    <Panel
+      title="Similar traffic"
+      aside={
+        medians.score !== null && <ExportButton name={[card.name, 'similar']} sheet={() => peerSheet(card, peers)} />
+      }
+    >
       <Words tone="soft">
         {count === 0
           ? `No other ranked branch has ${traffic}.`
