@@ -14,11 +14,13 @@ export interface DayTraffic {
   peaks: HourAverage[];
 }
 
-/** A day's 24 boxes. An empty one is an hour with no count. */
+const typedCount = countFields.visitors
+  .notRequired()
+  .transform((value: unknown, typed: unknown) => (typed === '' ? null : value));
+
+/** What was typed into a day's boxes, `h0` to `h23`. An emptied box clears its hour. */
 export const dayFormSchema = object({
-  hours: array(
-    countFields.visitors.nullable().transform((value: unknown, typed: unknown) => (typed === '' ? null : value)),
-  ).required(),
+  hours: object(Object.fromEntries(Array.from({ length: 24 }, (_, hour) => [`h${hour}`, typedCount]))),
 });
 
 export const feedKeySchema = object({ name: shortText().required('Name the key after the counter that will use it') });

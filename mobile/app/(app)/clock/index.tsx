@@ -1,0 +1,1 @@
+export { ClockScreen as default } from '@/src/features/clock/clock-screen';

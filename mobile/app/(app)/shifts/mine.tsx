@@ -1,0 +1,1 @@
+export { OwnShiftsScreen as default } from '@/src/features/shifts/own-shifts-screen';

@@ -1,0 +1,1 @@
+export { CountsScreen as default } from '@/src/features/traffic/counts-screen';

@@ -1,0 +1,1 @@
+export { TrafficScreen as default } from '@/src/features/traffic/traffic-screen';

@@ -1,0 +1,1 @@
+export { FeedKeysScreen as default } from '@/src/features/traffic/feed-keys-screen';

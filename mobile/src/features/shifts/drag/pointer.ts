@@ -1,0 +1,8 @@
+import type { GestureResponderEvent, View } from 'react-native';
+
+export const isMouse = (_event: GestureResponderEvent): boolean => false;
+
+/** A phone's list stops scrolling through its `scrollEnabled`, so there is nothing to attach. */
+export const holdScrolling = (_area: View, _isHeld: () => boolean): (() => void) | undefined => undefined;
+
+export const LIST_STOPS_ITSELF = true;
