@@ -109,7 +109,7 @@ export const auditApi = {
     path: '/audits/:id',
     summary: 'Read an audit with its items, photo checks and issues',
     allow: LEADS,
-    topics: ['audits', 'issues'],
+    topics: ['audits', 'auditItems', 'issues'],
   }),
   start: endpoint<AuditReport>()({
     method: 'POST',
@@ -124,7 +124,7 @@ export const auditApi = {
     path: '/audits/:id/items/:itemId',
     summary: 'Mark an item of a draft, or set its note or photos',
     allow: AUDITORS,
-    topics: ['audits'],
+    topics: ['auditItems'],
     body: object({ ...editStamp, result: oneOf(ITEM_MARKS).nullable(), note: longText(), photoKeys: photoKeyList() }),
   }),
   submit: endpoint<AuditReport>()({

@@ -1,9 +1,6 @@
 import { sumOf } from '../core/collections';
 import type { AuditItemResult } from './records';
 
-/** A branch whose latest audit scores under this needs attention. */
-export const ATTENTION_BELOW = 70;
-
 type Marked = Pick<AuditItemResult, 'result' | 'weight'>;
 
 /** The passed share of the weight that is not n/a, from 0 to 100 and unrounded. All n/a scores 100. */
