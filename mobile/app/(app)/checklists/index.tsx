@@ -1,0 +1,1 @@
+export { ChecklistListScreen as default } from '@/src/features/checklists/checklist-list-screen';

@@ -1,0 +1,1 @@
+export { NewChecklistScreen as default } from '@/src/features/checklists/checklist-form-screen';

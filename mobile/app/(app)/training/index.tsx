@@ -1,0 +1,1 @@
+export { TrainingScreen as default } from '@/src/features/training/training-screen';

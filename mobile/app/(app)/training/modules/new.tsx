@@ -1,0 +1,1 @@
+export { NewModuleScreen as default } from '@/src/features/training/module-form-screen';
