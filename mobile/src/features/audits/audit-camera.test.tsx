@@ -15,7 +15,9 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: {},
-  ImageManipulator: { manipulate: () => ({ renderAsync: async () => ({ saveAsync: async () => ({ uri: 'small' }) }) }) },
+  ImageManipulator: {
+    manipulate: () => ({ renderAsync: async () => ({ saveAsync: async () => ({ uri: 'small' }) }) }),
+  },
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('@/src/lib/storage/photo-files', () => ({ photoFiles: { keep: async () => {} } }));

@@ -14,7 +14,13 @@ const around: AuditSurroundings = {
   checklistAt: () => ({ version: 1, name: 'Opening', type: 'opening', items }),
 };
 const write = ({ method, path }: Endpoint, body?: object, itemId?: string) =>
-  ({ method, path, recordId: 'a', madeAt: '2026-06-05T21:30:00.000Z', input: { params: { id: 'a', itemId }, body } }) as QueuedWrite;
+  ({
+    method,
+    path,
+    recordId: 'a',
+    madeAt: '2026-06-05T21:30:00.000Z',
+    input: { params: { id: 'a', itemId }, body },
+  }) as QueuedWrite;
 
 const start = write(auditApi.start, { id: 'a', branchId: 'b', templateId: 't', templateVersion: 1 });
 const marks = [write(auditApi.mark, { result: 'pass' }, 'floor'), write(auditApi.mark, { result: 'fail' }, 'fridge')];

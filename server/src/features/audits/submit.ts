@@ -50,10 +50,17 @@ export async function submitAudit(call: MemberWork, { id, branchId }: Audit, at:
   );
   // HQ is about to hear of a critical issue, and needs no second alert for the status that follows from it.
   const hearOfIssue = issues.some((issue) => issue.severity === CRITICAL) ? await hqAdminIds(call) : [];
-  await call.announce('attentionInputChanged', { branchId, alreadyTold: [call.actor.id, ...managerIds, ...hearOfIssue] });
+  await call.announce('attentionInputChanged', {
+    branchId,
+    alreadyTold: [call.actor.id, ...managerIds, ...hearOfIssue],
+  });
 
   // Staff cannot open an audit, but they do see its issues.
-  await attachMedia(call, issues.flatMap((issue) => issue.photoKeys), { branchId });
+  await attachMedia(
+    call,
+    issues.flatMap((issue) => issue.photoKeys),
+    { branchId },
+  );
   await logIssues(call, issues);
   call.changed(['audits'], [branchId]);
   return audit;

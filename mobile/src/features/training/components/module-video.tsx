@@ -28,5 +28,11 @@ export function ModuleVideo({ videoKey }: { videoKey: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  video: { width: '100%', aspectRatio: 16 / 9, borderRadius: corner.card, overflow: 'hidden', backgroundColor: color.ink },
+  video: {
+    width: '100%',
+    aspectRatio: 16 / 9,
+    borderRadius: corner.card,
+    overflow: 'hidden',
+    backgroundColor: color.ink,
+  },
 });
