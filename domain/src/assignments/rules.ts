@@ -4,18 +4,16 @@ import { branchesInTarget, type BranchTarget } from '../branches/target';
 import { distinct } from '../core/collections';
 import { formatDate, formatDay, WEEKDAY_NAMES } from '../core/format';
 import { derivedId } from '../core/ids';
-import { LIMITS } from '../core/limits';
-import { addDays, datesFrom, type CalendarDate, type Instant } from '../core/time';
+import { addDays, datesFrom, instantAt, type CalendarDate, type Instant } from '../core/time';
+import type { StoredTask } from '../tasks/records';
 import { runsOn } from '../tasks/recurrence';
+import { freshSteps, isOnTime, titleFor } from '../tasks/state';
 import type { AssignmentInput } from './api';
-import type { Assignment } from './records';
+import type { Assignment, LocalDue } from './records';
 
 /** Changing an assignment and reviewing its work are for its sender and for HQ. */
 export const mayManage = (actor: Pick<Actor, 'id' | 'role'>, work: { createdBy: string | null }): boolean =>
   seesAllBranches(actor) || (hasRole(actor, LEADS) && work.createdBy === actor.id);
-
-export const titleFor = ({ title, description, steps }: Partial<AssignmentInput>): string =>
-  title || description?.split('\n')[0]?.trim().slice(0, LIMITS.titleLength) || steps?.[0] || 'Task';
 
 /** The record that a request makes: saved by the server, and shown by the app until then. */
 export function draftAssignment(
@@ -46,7 +44,27 @@ export function draftAssignment(
   };
 }
 
-export const redoIdOf = (taskId: string): string => derivedId(taskId, 'redo');
+type Redo = Pick<StoredTask, 'id' | 'redoOfId' | 'lateBefore' | 'date' | 'dueAt' | 'description' | 'steps'> &
+  Pick<StoredTask, 'branchId' | 'assignmentId' | 'title' | 'priority' | 'countedOn' | 'createdBy'> &
+  Pick<StoredTask, 'referenceKeys' | 'proofRequired' | 'approvalRequired'>;
+
+/** The task that replaces work which was sent back: the same steps afresh, under the reviewer's note. */
+export function redoOf(attempt: StoredTask, { note, due }: { note: string; due: LocalDue }, timeZone: string): Redo {
+  const id = derivedId(attempt.id, 'redo');
+  const { branchId, assignmentId, title, priority, countedOn, createdBy } = attempt;
+  const { referenceKeys, proofRequired, approvalRequired } = attempt;
+  const steps = attempt.steps.flatMap((step) => (step.withdrawn ? [] : step.text));
+  return {
+    ...{ id, branchId, assignmentId, title, priority, countedOn, createdBy },
+    ...{ referenceKeys, proofRequired, approvalRequired },
+    redoOfId: attempt.id,
+    lateBefore: !isOnTime(attempt),
+    date: due.date,
+    dueAt: instantAt(due.date, due.time, timeZone),
+    description: `Sent back: ${note}\n\n${attempt.description}`.trim(),
+    steps: freshSteps(id, steps),
+  };
+}
 
 export const isWaiting = ({
   sendAt,

@@ -14,9 +14,10 @@ import { SendBackSheet } from './send-back-sheet';
 interface ReviewButtonsProps {
   task: Pick<StoredTask, 'id' | 'branchId' | 'title'>;
   awaitsApproval: boolean;
+  onReviewed?: () => void;
 }
 
-export function ReviewButtons({ task, awaitsApproval }: ReviewButtonsProps): ReactElement {
+export function ReviewButtons({ task, awaitsApproval, onReviewed }: ReviewButtonsProps): ReactElement {
   const [sendingBack, setSendingBack] = useState(false);
   return (
     <Row wrap>
@@ -29,9 +30,15 @@ export function ReviewButtons({ task, awaitsApproval }: ReviewButtonsProps): Rea
         onPress={() => setSendingBack(true)}
       />
       {awaitsApproval ? (
-        <ActionButton label="Approve" icon={Check} compact grow onPress={() => approveWork([task.id])} />
+        <ActionButton
+          label="Approve"
+          icon={Check}
+          compact
+          grow
+          onPress={() => approveWork([task.id]).then(onReviewed)}
+        />
       ) : null}
-      {sendingBack ? <SendBackSheet task={task} onClose={() => setSendingBack(false)} /> : null}
+      {sendingBack ? <SendBackSheet task={task} onClose={() => setSendingBack(false)} onSent={onReviewed} /> : null}
     </Row>
   );
 }

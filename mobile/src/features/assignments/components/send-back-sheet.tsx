@@ -15,9 +15,10 @@ import { DueFields, suggestedDue } from './due-fields';
 interface SendBackSheetProps {
   task: Pick<StoredTask, 'id' | 'branchId' | 'title'>;
   onClose: () => void;
+  onSent?: () => void;
 }
 
-export function SendBackSheet({ task, onClose }: SendBackSheetProps): ReactElement {
+export function SendBackSheet({ task, onClose, onSent }: SendBackSheetProps): ReactElement {
   const { nameOf, zoneOf } = useBranches();
   const due = suggestedDue(useNow(), zoneOf(task.branchId));
   const form = useDraftForm(sendBackSchema, { note: '', due }, `send-back.${task.id}`);
@@ -26,6 +27,7 @@ export function SendBackSheet({ task, onClose }: SendBackSheetProps): ReactEleme
     const { state } = await saveWrite(assignmentApi.sendBack, { params: { id: task.id }, body }, { label });
     if (state !== 'queued') flashMessage(`Sent back to ${nameOf(task.branchId)}`);
     onClose();
+    onSent?.();
   }
   return (
     <Sheet

@@ -44,7 +44,9 @@ export const assignments = `
   );
 
   create index tasks_assigned_at_branch on tasks (branch_id, assignment_id) where assignment_id is not null;
-  create index tasks_to_chase on tasks (due_at) where template_id is null and counted and done_at is null;
+  -- A repeat is tracked one day at a time.
+  drop index tasks_by_assignment;
+  create index tasks_by_assignment on tasks (assignment_id, counted_on) where assignment_id is not null;
 
   ${isolate('assignments', 'task_chases')}
 `;

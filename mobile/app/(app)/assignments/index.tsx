@@ -1,0 +1,1 @@
+export { AssignmentListScreen as default } from '@/src/features/assignments/assignment-list-screen';
