@@ -42,7 +42,27 @@ async function buildServer(): Promise<void> {
   });
 }
 
-function buildApp(): void {
+/** Keeps every file of the browser build on the device, so that any screen opens offline, also after a reload. */
+async function addServiceWorker(folder: string): Promise<void> {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    swDest: join(folder, 'service-worker.js'),
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 20 * 2 ** 20,
+    dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
+    navigateFallback: 'index.html',
+    navigateFallbackAllowlist: [/^\/app(\/[^.?]*)?(\?|$)/],
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+async function buildApp(): Promise<void> {
   const draft = '.cache/app';
   execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', draft], {
     cwd: 'mobile',
@@ -50,6 +70,7 @@ function buildApp(): void {
     // `npm pack --json` reads this script's standard output, so progress goes to standard error.
     stdio: ['ignore', 2, 2],
   });
+  await addServiceWorker(join('mobile', draft));
   rmSync('dist/app', { recursive: true, force: true });
   renameSync(join('mobile', draft), 'dist/app');
   for (const file of filesUnder('dist/app').filter((path) => /\.(js|css|ttf)$/.test(path))) {

@@ -13,8 +13,11 @@ export async function serveBrowserApp(app: FastifyInstance): Promise<void> {
     prefix: '/app/',
     preCompressed: true,
     cacheControl: false,
-    setHeaders: (response, path) =>
-      response.setHeader('cache-control', HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+    setHeaders(response, path) {
+      response.setHeader('cache-control', HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache');
+      // Home's address is /app, with no slash, which lies outside the worker's own folder.
+      if (path.includes('service-worker.js')) response.setHeader('service-worker-allowed', '/app');
+    },
   });
   app.get('/', (_request, reply) => reply.redirect('/app/'));
   app.setNotFoundHandler((request, reply) => {
