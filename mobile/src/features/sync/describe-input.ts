@@ -28,7 +28,9 @@ export function describeInput(body: unknown, timeZone: string, now: Instant): In
     }
     const text = String(value);
     if (UUID_PATTERN.test(text)) return '';
-    return IS_INSTANT.test(text) ? formatMoment(text, timeZone, now) : text.replace(/^[a-z]+_[a-z]+$/, (word) => word.replace('_', ' '));
+    return IS_INSTANT.test(text)
+      ? formatMoment(text, timeZone, now)
+      : text.replace(/^[a-z]+_[a-z]+$/, (word) => word.replace('_', ' '));
   }
   const linesOf = (fields: object): InputLine[] =>
     Object.entries(fields)

@@ -1,5 +1,8 @@
 import { accountApi } from '@branchline/domain/accounts/api';
+import { AUDITORS, hasRole } from '@branchline/domain/accounts/roles';
+import { checklistApi } from '@branchline/domain/audits/api';
 import { branchApi } from '@branchline/domain/branches/api';
+import { LIMITS } from '@branchline/domain/core/limits';
 import { prefetchRead } from '@/src/lib/api/use-read';
 import { useSession } from '@/src/lib/session';
 
@@ -7,5 +10,9 @@ import { useSession } from '@/src/lib/session';
 export async function readAhead(): Promise<void> {
   const role = useSession.getState().account?.user.role;
   if (!role) return;
-  await Promise.all([prefetchRead(branchApi.directory), prefetchRead(accountApi.colleagues)]);
+  await Promise.all([
+    prefetchRead(branchApi.directory),
+    prefetchRead(accountApi.colleagues),
+    hasRole({ role }, AUDITORS) && prefetchRead(checklistApi.list, { query: { limit: LIMITS.pageSize } }),
+  ]);
 }

@@ -1,3 +1,4 @@
+import { countOf } from '@branchline/domain/core/text';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -13,7 +14,7 @@ import { TIMEOUT_MS } from '@/src/lib/api/http';
 import { color, corner, lift, space } from '@/src/lib/theme';
 import { useAppUpdate } from './app-update';
 import { Strip, type StripProps } from './components/strip';
-import { counted, SyncSheet } from './sync-sheet';
+import { SyncSheet } from './sync-sheet';
 import { useUnsent } from './use-unsent';
 
 /** It floats, so that a slow tap never moves the buttons under a thumb. */
@@ -45,11 +46,11 @@ export function SyncBanner(): ReactElement {
       return { icon: CloudOff, tone: 'caution', message: 'Offline – changes will sync', aside, onPress };
     }
     if (problems > 0) {
-      const message = `${counted(problems, 'change')} not saved`;
+      const message = `${countOf(problems, 'change')} not saved`;
       return { icon: TriangleAlert, tone: 'bad', message, aside: 'Review', onPress };
     }
     if (stuck) {
-      const message = `${counted(underWay.length, 'change')} waiting to sync`;
+      const message = `${countOf(underWay.length, 'change')} waiting to sync`;
       return { icon: CloudUpload, tone: 'accent', message, onPress };
     }
     const update = { icon: RefreshCw, tone: 'accent', message: 'A new version is ready', aside: 'Reload' } as const;

@@ -1,3 +1,4 @@
+import { countOf } from '@branchline/domain/core/text';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 import { Sheet } from '@/components/layout/sheet';
@@ -15,8 +16,6 @@ import { RefusedCard, WaitingRow } from './components/write-card';
 import { useUnsent, type Unsent } from './use-unsent';
 
 const WAITING_SHOWN = 50;
-
-export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 function MissedPhotoCard({ photo }: { photo: QueuedPhoto }): ReactElement {
   return (
@@ -52,11 +51,13 @@ function Contents({ waiting, refused, uploading, missed }: Unsent): ReactElement
         <>
           <GroupLabel text="Waiting" />
           <Panel>
-            {uploading.length > 0 ? <Words>{counted(uploading.length, 'photo')} to upload</Words> : null}
+            {uploading.length > 0 ? <Words>{countOf(uploading.length, 'photo')} to upload</Words> : null}
             {waiting.slice(0, WAITING_SHOWN).map((write) => (
               <WaitingRow key={write.key} write={write} now={now} note={noteOn(write)} />
             ))}
-            {waiting.length > WAITING_SHOWN ? <Words tone="soft">and {waiting.length - WAITING_SHOWN} more</Words> : null}
+            {waiting.length > WAITING_SHOWN ? (
+              <Words tone="soft">and {waiting.length - WAITING_SHOWN} more</Words>
+            ) : null}
           </Panel>
           <Words variant="caption" tone="soft" centred>
             These are safe on this device, and are sent in order as soon as the server answers.

@@ -24,7 +24,8 @@ interface WriteProps {
 }
 
 async function discard({ key, label, state }: QueuedWrite): Promise<void> {
-  const fate = state === 'waiting' ? 'will not be sent, unless it has already arrived' : 'will be removed from this device';
+  const fate =
+    state === 'waiting' ? 'will not be sent, unless it has already arrived' : 'will be removed from this device';
   const question = { title: 'Discard this change?', message: `"${label}" ${fate}.`, confirmLabel: 'Discard change' };
   if (await askFirst(question)) await currentQueue().discard(key);
 }
@@ -33,7 +34,10 @@ async function discard({ key, label, state }: QueuedWrite): Promise<void> {
 export function RefusedCard({ write, now }: WriteProps): ReactElement {
   const lines = describeInput(write.input.body, DEVICE_ZONE, now);
   const copy = (): void =>
-    void setStringAsync([write.label, ...lines.map(lineText)].join('\n')).then(() => flashMessage('Copied'), flashError);
+    void setStringAsync([write.label, ...lines.map(lineText)].join('\n')).then(
+      () => flashMessage('Copied'),
+      flashError,
+    );
   return (
     <Panel>
       <Column gap="none">
