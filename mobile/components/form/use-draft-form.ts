@@ -53,13 +53,21 @@ export function useDraftForm<Shape extends AnyObjectSchema>(
     for (const [path, message] of fields) form.setError(path.replace(/\[(\d+)]/g, '.$1') as Path<Values>, { message });
     form.setError('root', { message: (error as Error).message });
   }
+  async function saveOnce(values: Values, save: (values: Values) => Promise<unknown>): Promise<void> {
+    // From here the queue holds the input. A draft kept beside it would be saved twice if the app were killed.
+    if (key) remember(key, undefined);
+    await save(values).then(forgetDraft, (error: unknown) => {
+      if (key) remember(key, form.getValues());
+      showRefusal(error);
+    });
+  }
   function discardDraft(): void {
     form.reset(defaults);
     forgetDraft();
   }
   return {
     ...form,
-    submit: (save) => form.handleSubmit((values) => save(values).then(forgetDraft, showRefusal))(),
+    submit: (save) => form.handleSubmit((values) => saveOnce(values, save))(),
     discardDraft: draft && discardDraft,
   };
 }
