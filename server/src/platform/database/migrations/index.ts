@@ -13,6 +13,7 @@ import { training } from './0011-training';
 import { assignments } from './0012-assignments';
 import { status } from './0013-status';
 import { performance } from './0014-performance';
+import { demo } from './0015-demo';
 
 /** Applied in order of name. A released migration never changes: add a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -31,4 +32,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0012-assignments': assignments,
   '0013-status': status,
   '0014-performance': performance,
+  '0015-demo': demo,
 };
