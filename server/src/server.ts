@@ -1,11 +1,10 @@
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import type { Instant } from '@branchline/domain/core/time';
 import type { FastifyInstance } from 'fastify';
 import { pino, type Logger } from 'pino';
 import { FEATURES } from './features/index';
 import { StartupError, type Config } from './platform/config';
-import { openDatabase, type DatabasePlace } from './platform/database/database';
+import { databasePlace, openDatabase, type DatabasePlace } from './platform/database/database';
 import type { Feature } from './platform/feature';
 import { buildApp } from './platform/http/app';
 import { createJobs } from './platform/jobs';
@@ -28,9 +27,6 @@ export interface RunningServer {
   sweep: () => Promise<void>;
   stop: () => Promise<void>;
 }
-
-export const databasePlace = ({ DATABASE_URL, DATA_DIR }: Config): DatabasePlace =>
-  DATABASE_URL ? { url: DATABASE_URL } : { folder: join(DATA_DIR, 'database') };
 
 /** Database errors carry the values of the failed row, so only the safe parts of an error are logged. */
 const createLog = (config: Config): Logger =>

@@ -2,8 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { overwritePassword } from '../features/accounts/passwords';
 import { StartupError } from '../platform/config';
-import { openDatabase } from '../platform/database/database';
-import { databasePlace } from '../server';
+import { databasePlace, openDatabase } from '../platform/database/database';
 import type { Command } from './command';
 
 export const resetPassword: Command = {

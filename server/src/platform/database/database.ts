@@ -1,6 +1,7 @@
+import { join } from 'node:path';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { StartupError } from '../config';
+import { StartupError, type Config } from '../config';
 import { startEmbeddedEngine } from './embedded';
 import { migrate } from './migrate';
 import type { Tables } from './table';
@@ -45,7 +46,11 @@ async function connect(place: DatabasePlace): Promise<{ pool: pg.Pool; stop?: ()
   return { pool, stop: engine.stop };
 }
 
-export async function openDatabase(place: DatabasePlace, onError: (error: Error) => void): Promise<Database> {
+export const databasePlace = ({ DATABASE_URL, DATA_DIR }: Config): DatabasePlace =>
+  DATABASE_URL ? { url: DATABASE_URL } : { folder: join(DATA_DIR, 'database') };
+
+/** Connects and migrates. A restore names the `migrations` that its backup was made under. */
+export async function openDatabase(place: DatabasePlace, onError: (error: Error) => void, migrations?: string[]): Promise<Database> {
   const { pool, stop } = await connect(place);
   // Without listeners, a PostgreSQL restart would end this process. Failed queries report themselves.
   pool.on('error', onError);
@@ -62,7 +67,7 @@ export async function openDatabase(place: DatabasePlace, onError: (error: Error)
     await pool.query('select 1').catch((error: Error) => {
       throw new StartupError(`Cannot connect to the database: ${error.message || error.name}`);
     });
-    return { db, pool, embedded: stop !== undefined, restrictedRole: await migrate(db), close };
+    return { db, pool, embedded: stop !== undefined, restrictedRole: await migrate(db, migrations), close };
   } catch (error) {
     await close();
     throw error;

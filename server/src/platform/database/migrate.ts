@@ -21,8 +21,10 @@ async function prepareRestrictedRole(db: Kysely<Tables>): Promise<string> {
   return RESTRICTED_ROLE;
 }
 
-/** Brings the schema up to date in one transaction, one process at a time. Returns the restricted role. */
-export const migrate = (database: Kysely<Tables>): Promise<string> =>
+export const MIGRATION_NAMES = Object.keys(MIGRATIONS).sort();
+
+/** Applies the missing migrations in one transaction, one process at a time. Returns the restricted role. */
+export const migrate = (database: Kysely<Tables>, names = MIGRATION_NAMES): Promise<string> =>
   database.transaction().execute(async (db) => {
     await sql`select pg_advisory_xact_lock(hashtext('branchline migrations'))`.execute(db);
     await sql`create table if not exists migrations (name text primary key)`.execute(db);
@@ -30,7 +32,7 @@ export const migrate = (database: Kysely<Tables>): Promise<string> =>
     if (applied.some((name) => !(name in MIGRATIONS))) {
       throw new StartupError('This database was written by a newer Branchline. Update Branchline to open it.');
     }
-    for (const name of Object.keys(MIGRATIONS).sort()) {
+    for (const name of names) {
       if (applied.includes(name)) continue;
       await sql.raw(MIGRATIONS[name] ?? '').execute(db);
       await sql`insert into migrations values (${name})`.execute(db);
