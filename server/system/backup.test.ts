@@ -19,9 +19,15 @@ import { FOUNDER, scratchFolder, serverProcess } from './support';
 /** An embedded install with three weeks of records of every kind, and its backup. */
 async function backedUpInstall() {
   const settings = { DATA_DIR: scratchFolder() };
-  const server = await startServer(readConfig({ ...settings, PORT: '0', LOG_LEVEL: 'error' }), { sweepEveryMinute: false });
+  const server = await startServer(readConfig({ ...settings, PORT: '0', LOG_LEVEL: 'error' }), {
+    sweepEveryMinute: false,
+  });
   await foundChain(server.services, inventChain(crypto.randomUUID(), 4), 21);
-  await server.app.inject({ method: 'POST', url: '/auth/sign-up', body: { ...FOUNDER, name: 'Çağla \\ "O\u2028Neil"\n😀' } });
+  await server.app.inject({
+    method: 'POST',
+    url: '/auth/sign-up',
+    body: { ...FOUNDER, name: 'Çağla \\ "O\u2028Neil"\n😀' },
+  });
   await server.stop();
   const backup = join(scratchFolder(), 'backup');
   await runCommand(['backup', backup], settings);
@@ -33,35 +39,46 @@ async function contentsOf(settings) {
   const { pool, close } = await openDatabase(databasePlace(config), () => {});
   const contents = {};
   for (const { tablename } of (await pool.query(`select tablename from pg_tables where schemaname = 'public'`)).rows) {
-    contents[tablename] = (await pool.query(`select * from ${tablename}`)).rows.map((row) => JSON.stringify(row)).sort();
+    contents[tablename] = (await pool.query(`select * from ${tablename}`)).rows
+      .map((row) => JSON.stringify(row))
+      .sort();
   }
   await close();
   const store = openMediaStore(config);
   for await (const { name } of store.list()) {
-    contents[name] = createHash('sha1').update(await buffer(await store.read(name))).digest('hex');
+    contents[name] = createHash('sha1')
+      .update(await buffer(await store.read(name)))
+      .digest('hex');
   }
   return contents;
 }
 
-test.skipIf(!findPostgres() || !findSeaweed())('a backup moves every table and file to PostgreSQL and S3, and back', async () => {
-  const [{ settings, backup }, postgres, bucket] = await Promise.all([backedUpInstall(), startPostgres(), startSeaweed()]);
-  onTestFinished(async () => void (await Promise.all([postgres.stop(), bucket.stop()])));
-  const original = await contentsOf(settings);
-  expect(original.tasks.length).toBeGreaterThan(500);
-  expect(Object.keys(original).filter((name) => name.endsWith('.thumb'))).toHaveLength(4);
+test.skipIf(!findPostgres() || !findSeaweed())(
+  'a backup moves every table and file to PostgreSQL and S3, and back',
+  async () => {
+    const [{ settings, backup }, postgres, bucket] = await Promise.all([
+      backedUpInstall(),
+      startPostgres(),
+      startSeaweed(),
+    ]);
+    onTestFinished(async () => void (await Promise.all([postgres.stop(), bucket.stop()])));
+    const original = await contentsOf(settings);
+    expect(original.tasks.length).toBeGreaterThan(500);
+    expect(Object.keys(original).filter((name) => name.endsWith('.thumb'))).toHaveLength(4);
 
-  const atScale = { DATA_DIR: scratchFolder(), DATABASE_URL: postgres.url, ...bucket.settings };
-  await runCommand(['restore', backup], atScale);
-  expect(await contentsOf(atScale)).toEqual(original);
+    const atScale = { DATA_DIR: scratchFolder(), DATABASE_URL: postgres.url, ...bucket.settings };
+    await runCommand(['restore', backup], atScale);
+    expect(await contentsOf(atScale)).toEqual(original);
 
-  const [again, embedded] = [join(scratchFolder(), 'again'), { DATA_DIR: scratchFolder() }];
-  await runCommand(['backup', again], atScale);
-  await runCommand(['restore', again], embedded);
-  expect(await contentsOf(embedded)).toEqual(original);
+    const [again, embedded] = [join(scratchFolder(), 'again'), { DATA_DIR: scratchFolder() }];
+    await runCommand(['backup', again], atScale);
+    await runCommand(['restore', again], embedded);
+    expect(await contentsOf(embedded)).toEqual(original);
 
-  const server = await serverProcess(atScale);
-  expect((await server.as().call(accountApi.signIn, { body: FOUNDER })).user.email).toBe(FOUNDER.email);
-});
+    const server = await serverProcess(atScale);
+    expect((await server.as().call(accountApi.signIn, { body: FOUNDER })).user.email).toBe(FOUNDER.email);
+  },
+);
 
 test('nothing is overwritten, and a damaged or newer backup is refused whole', async () => {
   const { settings, backup } = await backedUpInstall();

@@ -27,9 +27,13 @@ export function writeManifest(folder: string, contents: Pick<Manifest, 'rows' | 
 export async function readManifest(folder: string): Promise<Manifest> {
   const manifest = await readFile(pathIn(folder), 'utf8')
     .then((text) => JSON.parse(text) as Manifest)
-    .catch(() => Promise.reject(new StartupError(`${folder} is not a whole Branchline backup: its manifest.json cannot be read.`)));
+    .catch(() =>
+      Promise.reject(new StartupError(`${folder} is not a whole Branchline backup: its manifest.json cannot be read.`)),
+    );
   if (manifest.format !== FORMAT || manifest.migrations.some((name) => !MIGRATION_NAMES.includes(name))) {
-    throw new StartupError(`This backup was made by a newer Branchline (${manifest.version}). Update Branchline to restore it.`);
+    throw new StartupError(
+      `This backup was made by a newer Branchline (${manifest.version}). Update Branchline to restore it.`,
+    );
   }
   return manifest;
 }

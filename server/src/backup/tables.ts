@@ -25,7 +25,9 @@ export const dumpTables = (database: Db, folder: string): Promise<RowCounts> =>
       const counts: RowCounts = {};
       async function* linesOf(table: TableShape): AsyncGenerator<string> {
         await sql`declare dumped cursor for
-          select to_jsonb(stored)::text as line from (select ${columnsOf(table)} from ${sql.id(table.name)}) stored`.execute(db);
+          select to_jsonb(stored)::text as line from (select ${columnsOf(table)} from ${sql.id(table.name)}) stored`.execute(
+          db,
+        );
         let count = 0;
         for (;;) {
           const { rows } = await sql<{ line: string }>`fetch ${sql.lit(BATCH_ROWS)} from dumped`.execute(db);
@@ -55,7 +57,10 @@ async function loadTable(db: Db, folder: string, table: TableShape): Promise<num
     batch = [];
   }
   const lines = createGunzip();
-  const reading = pipeline(createReadStream(fileOf(folder, table)), lines).then(() => true, () => false);
+  const reading = pipeline(createReadStream(fileOf(folder, table)), lines).then(
+    () => true,
+    () => false,
+  );
   try {
     for await (const line of createInterface({ input: lines })) if (batch.push(line) === BATCH_ROWS) await flush();
   } catch (error) {
@@ -77,7 +82,9 @@ export async function loadTables(db: Db, folder: string, expected: RowCounts): P
       throw damaged(table);
     }
     for (const column of table.numbered) {
-      await sql`select setval(pg_get_serial_sequence(${table.name}, ${column}), max(${sql.id(column)})) from ${name}`.execute(db);
+      await sql`select setval(pg_get_serial_sequence(${table.name}, ${column}), max(${sql.id(column)})) from ${name}`.execute(
+        db,
+      );
     }
     await sql`alter table ${name} enable trigger user`.execute(db);
     await sql`analyze ${name}`.execute(db);

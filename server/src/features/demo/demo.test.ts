@@ -10,9 +10,13 @@ const get = async (person, path) => (await person.send('GET', path)).json();
 
 test('the demo is offered on loopback only, unless asked for', async () => {
   const offered = (settings) => readConfig(settings).DEMO;
-  expect([{}, { HOST: '0.0.0.0' }, { PUBLIC_URL: 'https://example.com' }, { HOST: '0.0.0.0', DEMO: 'true' }].map(offered)).toEqual([true, false, false, true]);
+  expect(
+    [{}, { HOST: '0.0.0.0' }, { PUBLIC_URL: 'https://example.com' }, { HOST: '0.0.0.0', DEMO: 'true' }].map(offered),
+  ).toEqual([true, false, false, true]);
   server.services.config.DEMO = false;
-  await expect(server.anonymous.call(demoApi.enter, { body: { role: 'staff' } })).rejects.toMatchObject({ status: 404 });
+  await expect(server.anonymous.call(demoApi.enter, { body: { role: 'staff' } })).rejects.toMatchObject({
+    status: 404,
+  });
   server.services.config.DEMO = true;
 });
 

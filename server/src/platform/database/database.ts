@@ -50,7 +50,11 @@ export const databasePlace = ({ DATABASE_URL, DATA_DIR }: Config): DatabasePlace
   DATABASE_URL ? { url: DATABASE_URL } : { folder: join(DATA_DIR, 'database') };
 
 /** Connects and migrates. A restore names the `migrations` that its backup was made under. */
-export async function openDatabase(place: DatabasePlace, onError: (error: Error) => void, migrations?: string[]): Promise<Database> {
+export async function openDatabase(
+  place: DatabasePlace,
+  onError: (error: Error) => void,
+  migrations?: string[],
+): Promise<Database> {
   const { pool, stop } = await connect(place);
   // Without listeners, a PostgreSQL restart would end this process. Failed queries report themselves.
   pool.on('error', onError);
