@@ -10,7 +10,7 @@ export const formatDayHours = (windows: readonly TimeWindow[], dash = '–'): st
   windows.map((window) => (isAllDay(window) ? '24 hours' : window.start + dash + window.end)).join(', ') || 'Closed';
 
 /** The week with equal neighbours folded together: Mon–Fri, Sat, Sun. */
-export function summariseWeek(hours: WeeklyHours): { days: string; text: string }[] {
+export function weekLines(hours: WeeklyHours): { days: string; text: string }[] {
   const texts = hours.map((windows) => formatDayHours(windows));
   const short = (index: number): string => WEEKDAY_NAMES[index]?.slice(0, 3) ?? '';
   return texts.flatMap((text, first) => {
@@ -20,6 +20,13 @@ export function summariseWeek(hours: WeeklyHours): { days: string; text: string 
     return { days: first === last ? short(first) : `${short(first)}–${short(last)}`, text };
   });
 }
+
+export const summariseWeek = (hours: WeeklyHours | null): string =>
+  hours
+    ? weekLines(hours)
+        .map(({ days, text }) => `${days} ${text}`)
+        .join('; ')
+    : 'No opening hours';
 
 export const formatClosureDates = ({ from, to }: Pick<Closure, 'from' | 'to'>): string =>
   from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;

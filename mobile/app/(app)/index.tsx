@@ -1,1 +1,1 @@
-export { BranchListScreen as default } from '@/src/features/branches/branch-list-screen';
+export { HomeScreen as default } from '@/src/features/home/home-screen';

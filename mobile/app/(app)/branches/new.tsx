@@ -1,1 +1,1 @@
-export { BranchFormScreen as default } from '@/src/features/branches/branch-form-screen';
+export { NewBranchScreen as default } from '@/src/features/branches/branch-form-screen';

@@ -6,6 +6,7 @@ import { useMemo } from 'react';
 import { useRead, type Read } from '@/src/lib/api/use-read';
 import { DEVICE_ZONE } from '@/src/lib/device-zone';
 import { useRemembered } from '@/src/lib/storage/remembered';
+import { overlayDirectory } from './branch-writes';
 
 export interface BranchDirectory {
   /** The user's branches that are not archived, by name. */
@@ -36,7 +37,7 @@ const NONE: BranchEntry[] = [];
 
 /** Names, regions, tags and time zones of the user's branches. It works offline. */
 export function useBranches(): BranchDirectory & { read: Read<unknown> } {
-  const read = useRead(branchApi.directory);
+  const read = useRead(branchApi.directory, undefined, { overlay: overlayDirectory });
   const all = read.data?.items ?? NONE;
   const directory = useMemo(() => built.get(all) ?? built.set(all, buildDirectory(all)).get(all), [all]);
   return { ...(directory as BranchDirectory), read };

@@ -9,6 +9,7 @@ import { AccountSheet } from '@/src/features/accounts/account-sheet';
 import { AlertsWatcher } from '@/src/features/alerts/alerts-watcher';
 import { useUnreadAlerts } from '@/src/features/alerts/use-alerts';
 import { usePlansAhead } from '@/src/features/plans/use-plans-ahead';
+import { useHeartbeat } from '@/src/features/status/use-heartbeat';
 import { SyncBanner } from '@/src/features/sync/sync-banner';
 import { useWorkspace } from '@/src/features/sync/use-workspace';
 import { useSession } from '@/src/lib/session';
@@ -21,6 +22,7 @@ function BackgroundWork(): ReactElement {
 }
 
 function Workspace(): ReactElement {
+  useHeartbeat();
   const keyboardOpen = useKeyboardOpen();
   const unreadAlerts = useUnreadAlerts();
   return (

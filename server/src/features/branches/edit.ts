@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { branchApi } from '@branchline/domain/branches/api';
+import { summariseWeek } from '@branchline/domain/branches/hours-text';
 import type { Branch } from '@branchline/domain/branches/records';
 import type { BodyOf } from '@branchline/domain/core/endpoint';
 import { Refusal } from '@branchline/domain/core/refusal';
@@ -9,7 +10,6 @@ import { logSetting } from '#server/features/status/events';
 import type { MemberWork } from '#server/platform/http/route';
 import { takeTurns } from '#server/platform/work';
 import { letManagersIn, requireManager } from './managers';
-import { describeHours } from './opening';
 import { branchesSaved } from './saved';
 import { branchStore } from './store';
 
@@ -64,7 +64,7 @@ export async function editBranch(call: MemberWork, id: string, body: BodyOf<type
   const { before, after } = await branchStore.merge(call, id, { ...fields, ...(await checkedColumns(call, id, body)) });
   if (before.archived !== after.archived) await logSetting(call, [id], after.archived ? 'Archived' : 'Restored');
   if (!isDeepStrictEqual(before.hours, after.hours)) {
-    await logSetting(call, [id], 'Opening hours changed', describeHours(after.hours));
+    await logSetting(call, [id], 'Opening hours changed', summariseWeek(after.hours));
   }
   return finish(call, after);
 }

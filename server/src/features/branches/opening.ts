@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { branchApi } from '@branchline/domain/branches/api';
 import { formatClosureDates, summariseWeek } from '@branchline/domain/branches/hours-text';
-import { BRANCH_ENTRY_FIELDS, type Closure, type WeeklyHours } from '@branchline/domain/branches/records';
+import { BRANCH_ENTRY_FIELDS, type Closure } from '@branchline/domain/branches/records';
 import { branchesInTarget, type BranchTarget } from '@branchline/domain/branches/target';
 import type { BodyOf } from '@branchline/domain/core/endpoint';
 import { invalidField } from '@branchline/domain/core/refusal';
@@ -12,13 +12,6 @@ import { logSetting } from '#server/features/status/events';
 import type { MemberWork } from '#server/platform/http/route';
 import { inScope } from '#server/platform/records/scope';
 import { branchesSaved } from './saved';
-
-export const describeHours = (hours: WeeklyHours | null): string =>
-  hours
-    ? summariseWeek(hours)
-        .map(({ days, text }) => `${days} ${text}`)
-        .join('; ')
-    : 'No opening hours';
 
 /** Updates those of the target's branches that meet `where`, and returns their ids. */
 async function updateTarget(
@@ -55,7 +48,7 @@ export async function setHours(
     set: sql`hours = ${value}, edited = edited || jsonb_build_object('hours', ${at}::text)`,
     where: sql`hours is distinct from ${value} and coalesce((edited ->> 'hours')::timestamptz <= ${at}, true)`,
   });
-  return finish(call, ids, 'Opening hours changed', describeHours(hours));
+  return finish(call, ids, 'Opening hours changed', summariseWeek(hours));
 }
 
 const hasClosure = (id: string): RawBuilder<boolean> => sql`closures @> ${JSON.stringify([{ id }])}::jsonb`;

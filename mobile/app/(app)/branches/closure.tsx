@@ -1,0 +1,1 @@
+export { ClosureScreen as default } from '@/src/features/branches/closure-screen';

@@ -1,0 +1,1 @@
+export { HoursScreen as default } from '@/src/features/branches/hours-screen';
