@@ -1,6 +1,7 @@
 import { formatAge, formatNumber, formatPercent } from '../core/format';
 import { countOf } from '../core/text';
 import { wallClock } from '../core/time';
+import { LATE_AFTER } from '../workforce/clock';
 import { tenths, type Change, type ChangeLine } from './change';
 import { METRIC_NAMES, PARTS, type Measure, type Part, type SubjectKind } from './measure';
 import type { Lapse, Scorecard } from './records';
@@ -95,7 +96,7 @@ export function workings({ tally, current, settings }: Scorecard): { part: Part;
     tasksOnTime: `${formatCount(tally.tasksOnTime)} tasks were finished by their due time. Tasks that are cancelled, excused or not due yet are left out.`,
     auditScore: `The mean score of ${countOf(tally.auditScore.total, 'submitted audit')}.`,
     issuesOnTime: `${formatCount(tally.issuesOnTime)} issues were resolved in time: ${hoursText(severity3)} for severity 3, ${hoursText(severity2)} for 2 and ${hoursText(severity1)} for 1. Reporting a problem costs nothing; leaving it does.`,
-    punctuality: `${formatCount(tally.punctuality)} shifts were clocked into within 15 minutes of their start.`,
+    punctuality: `${formatCount(tally.punctuality)} shifts were clocked into within ${formatAge(LATE_AFTER)} of their start.`,
   };
   const missing: Record<Part, string> = {
     tasksOnTime: 'No task was finished or fell due in this period.',
