@@ -49,7 +49,9 @@ test('a peak is understaffed against the branch’s own usual peak', () => {
       ...(weekday === 6 && saturday),
     })),
   });
-  expect(find(week({ people: 2, perPerson: 30 }))).toMatchObject([{ weekday: 6, hours: [12], nextDate: '2026-06-06' }]);
+  expect(find(week({ people: 2, perPerson: 30 }))).toMatchObject([
+    { title: 'Too few people on Saturdays, 12:00–13:00', nextDate: '2026-06-06' },
+  ]);
   expect(find(week({ people: 0, perPerson: null }))[0]?.evidence).toContain('nobody is rostered');
   const fine = [{ perPerson: 29 }, { perPerson: 60, rosteredDays: 2 }, { perPerson: 60, peak: false }];
   expect(fine.map(week).flatMap(titles)).toEqual([]);

@@ -115,6 +115,15 @@ export function stretchedPeaks(cells: readonly StaffingCell[]): { usual: number;
   return { usual, cells: stretched.sort((a, b) => loadOf(b) - loadOf(a) || b.visitors - a.visitors) };
 }
 
+/** "08:00–09:00 and 12:00–14:00", from hours in order. */
+function hourSpans(hours: number[]): string {
+  const ends = hours.filter((hour) => !hours.includes(hour + 1));
+  return hours
+    .filter((hour) => !hours.includes(hour - 1))
+    .map((start, index) => `${formatHour(start)}–${formatHour((ends[index] ?? start) + 1)}`)
+    .join(' and ');
+}
+
 function understaffedPeaks({ cells, today }: Evidence): Finding[] {
   const { usual, cells: stretched } = stretchedPeaks(cells);
   const [worst] = stretched;
@@ -131,7 +140,7 @@ function understaffedPeaks({ cells, today }: Evidence): Finding[] {
       weekday,
       hours,
       nextDate: nextWeekday(today, weekday),
-      title: `Too few people on ${weekdays(weekday)} at ${hours.map(formatHour).join(' and ')}`,
+      title: `Too few people on ${weekdays(weekday)}, ${hourSpans(hours)}`,
       evidence:
         `${formatNumber(worst.visitors)} visitors at ${formatHour(worst.hour)} and ${load}, against ` +
         `${formatNumber(usual)} each in a usual peak hour. Based on ${countOf(worst.rosteredDays, WEEKDAY_NAMES[weekday - 1] ?? '')}.`,
