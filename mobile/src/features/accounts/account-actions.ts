@@ -2,31 +2,15 @@ import { accountApi } from '@branchline/domain/accounts/api';
 import { inviteApi } from '@branchline/domain/people/api';
 import { router } from 'expo-router';
 import { callApi } from '@/src/lib/api/http';
-import { onLive } from '@/src/lib/api/live-socket';
 import { forgetLastScreen } from '@/src/lib/place/destination';
 import { forgetSession, keepAccount, useSession } from '@/src/lib/session';
 
 /** Takes up the server's view of the name, role, branches and organisation. */
-export async function refreshAccount(): Promise<void> {
-  const fresh = await callApi(accountApi.whoAmI);
-  const { account } = useSession.getState();
-  if (account?.user.id === fresh.user.id && JSON.stringify(account) !== JSON.stringify(fresh)) await keepAccount(fresh);
-}
+export const refreshAccount = (): Promise<void> => callApi(accountApi.whoAmI).then(keepAccount);
 
 export async function acceptInvite(token: string): Promise<void> {
   await callApi(inviteApi.accept, { body: { token } });
   await refreshAccount();
-}
-
-/** A change of role or branches drops the socket, so reconnecting is the moment to look. */
-export function keepAccountFresh(): () => void {
-  // After a failure, the next connection tries again.
-  const refresh = (): void => void refreshAccount().catch(() => undefined);
-  const stops = [
-    onLive('connect', refresh),
-    onLive('changed', ({ topics }) => topics.includes('account') && refresh()),
-  ];
-  return () => stops.forEach((stop) => stop());
 }
 
 /** Works offline too; the server then ends the session once it has gone unused for long enough. */

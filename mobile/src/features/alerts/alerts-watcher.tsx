@@ -1,18 +1,20 @@
 import type { NotificationRecord } from '@branchline/domain/alerts/records';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useMyTasks } from '@/src/features/tasks/use-tasks';
 import { onLive } from '@/src/lib/api/live-socket';
 import { refreshReads } from '@/src/lib/api/query-client';
 import { newId } from '@/src/lib/new-id';
 import { useKeptPlace } from '@/src/lib/place/destination';
 import { useActor, useSession } from '@/src/lib/session';
 import { showBanner } from './alert-banner';
+import { scheduleBackgroundCheck } from './background-check';
 import { updateNote } from './device-note';
-import { clearTray } from './due-reminders';
+import { clearTray, syncReminders } from './due-reminders';
 import { socketGateway } from './notification-gateway';
 import { systemTray } from './system-tray';
 import { onFreshTap, showInTray } from './tray-alerts';
-import type { TrayTap } from './tray-types';
+import type { SystemTray, TrayTap } from './tray-types';
 import { markRead } from './use-alerts';
 
 async function present(alert: NotificationRecord): Promise<void> {
@@ -33,7 +35,7 @@ function watchAlerts(userId: string): () => void {
       .then(gateway.register)
       .catch(() => undefined);
   register();
-  void tray?.askPermission();
+  void tray?.askPermission().then(scheduleBackgroundCheck);
   const stops = [
     gateway.onReceive((alert) => void present(alert)),
     onLive('notification', () => void refreshReads({ topics: ['alerts'], branchIds: null })),
@@ -47,10 +49,19 @@ function watchAlerts(userId: string): () => void {
   };
 }
 
+function DueReminders({ tray, userId }: { tray: SystemTray; userId: string }): null {
+  const tasks = useMyTasks().data?.items;
+  useEffect(() => {
+    if (tasks) void syncReminders(tray, userId, tasks);
+  }, [tray, userId, tasks]);
+  return null;
+}
+
 /** Shows incoming alerts and opens what a link or a tap asked for. Mount it once the user's data is loaded. */
-export function AlertsWatcher(): null {
+export function AlertsWatcher(): ReactElement | null {
   const { id } = useActor();
   useKeptPlace();
   useEffect(() => (id ? watchAlerts(id) : undefined), [id]);
-  return null;
+  const tray = systemTray();
+  return tray && id ? <DueReminders tray={tray} userId={id} /> : null;
 }

@@ -9,7 +9,6 @@ import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QuestionSheet } from '@/components/layout/ask-first';
 import { SheetHost } from '@/components/layout/sheet';
-import { keepAccountFresh } from '@/src/features/accounts/account-actions';
 import { AlertBanner } from '@/src/features/alerts/alert-banner';
 import { watchConnectivity } from '@/src/lib/api/connectivity';
 import { queryClient } from '@/src/lib/api/query-client';
@@ -33,7 +32,6 @@ export function RootLayout(): ReactElement | null {
     void restoreSession().then(() => holdUntilSignedIn(LAUNCH_HREF));
     return onLinkOpened(holdUntilSignedIn);
   }, []);
-  useEffect(keepAccountFresh, []);
   useEffect(() => (restored ? watchConnectivity(serverAddress) : undefined), [restored, serverAddress]);
 
   if (!restored || !(fontsLoaded || fontError)) return null;

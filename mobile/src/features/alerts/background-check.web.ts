@@ -1,0 +1,2 @@
+// A closed browser tab runs nothing.
+export const scheduleBackgroundCheck = async (): Promise<void> => undefined;
