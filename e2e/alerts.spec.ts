@@ -3,12 +3,18 @@ import { addTime, DAY, HOUR } from '@branchline/domain/core/time';
 import { taskApi } from '@branchline/domain/tasks/api';
 import { button, expect, expectAccessible, openTab, shown, snap, test } from './support/journey';
 
-test('alerts arrive live, catch up after a gap with an expired token, and are read offline', async ({ open, franchise, server }) => {
+test('alerts arrive live, catch up after a gap with an expired token, and are read offline', async ({
+  open,
+  franchise,
+  server,
+}) => {
   const branch = await franchise.addBranch();
   const staff = await franchise.addPerson('staff', [branch], 'Deniz Kaya');
   const start = server.services.now();
   const assign = (title: string) =>
-    franchise.hq.call(taskApi.create, { body: { branchId: branch.id, assigneeId: staff.id, title, dueAt: addTime(start, 3 * DAY) } });
+    franchise.hq.call(taskApi.create, {
+      body: { branchId: branch.id, assigneeId: staff.id, title, dueAt: addTime(start, 3 * DAY) },
+    });
   const page = await open(staff, '/alerts');
   await expect(shown(page, 'No alerts yet')).toBeVisible();
   await expect.poll(async () => (await staff.send('GET', '/me')).text()).toMatch(/"pushTokens":\["/);

@@ -25,7 +25,9 @@ export async function startIdentityProvider(): Promise<{ settings: Record<string
     OIDC_CLIENT_SECRET: 'a-test-secret',
     OIDC_NAME: 'Acme ID',
   };
-  const library = (await import(pathToFileURL(createRequire(import.meta.url).resolve('oidc-provider')).href)) as Library;
+  const library = (await import(
+    pathToFileURL(createRequire(import.meta.url).resolve('oidc-provider')).href
+  )) as Library;
   const provider = new library.default(settings.OIDC_ISSUER, {
     clients: [
       {

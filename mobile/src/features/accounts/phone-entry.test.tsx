@@ -25,7 +25,9 @@ test('a server address is kept only once a Branchline server has answered there'
 });
 
 test("the provider's answer opens the sign-on screen, and closing its page opens nothing", async () => {
-  openAuthSessionAsync.mockResolvedValueOnce({ type: 'cancel' }).mockResolvedValueOnce({ type: 'success', url: 'branchline://sign-on?answer=abc' });
+  openAuthSessionAsync
+    .mockResolvedValueOnce({ type: 'cancel' })
+    .mockResolvedValueOnce({ type: 'success', url: 'branchline://sign-on?answer=abc' });
   await visitProvider('https://id.example.com');
   await visitProvider('https://id.example.com');
   expect(router.navigate.mock.calls).toEqual([['/sign-on?answer=abc']]);

@@ -40,10 +40,24 @@ jest.mock('./use-alerts', () => ({ markRead: jest.fn(), openAlert: jest.fn() }))
 
 const backgroundCheck = defineTask.mock.calls[0][1];
 const account = { user: { id: 'me', role: 'staff', branchIds: [] } };
-const alert = (id, title = id) => ({ id, userId: 'me', title, body: '', targetType: 'task', targetId: 't1', read: false });
-const task = { id: 't1', title: 'Posters', assigneeId: 'me', dueAt: new Date(Date.now() + 5 * 3_600_000).toISOString() };
+const alert = (id, title = id) => ({
+  id,
+  userId: 'me',
+  title,
+  body: '',
+  targetType: 'task',
+  targetId: 't1',
+  read: false,
+});
+const task = {
+  id: 't1',
+  title: 'Posters',
+  assigneeId: 'me',
+  dueAt: new Date(Date.now() + 5 * 3_600_000).toISOString(),
+};
 const settle = () => act(() => new Promise((done) => setTimeout(done, 50)));
-const fire = (subscribe, event, ...args) => subscribe.mock.calls.filter(([name]) => name === event).forEach(([, hear]) => hear(...args));
+const fire = (subscribe, event, ...args) =>
+  subscribe.mock.calls.filter(([name]) => name === event).forEach(([, hear]) => hear(...args));
 const shownIds = () => notifee.displayNotification.mock.calls.map(([{ id }]) => id);
 let onServer;
 
@@ -73,7 +87,9 @@ test('alerts missed while the socket was down are shown once each', async () => 
 });
 
 test('the launching notification opens its task once, after the session is ready', async () => {
-  notifee.getInitialNotification.mockResolvedValue({ notification: { data: { key: 'a', userId: 'me', href: '/tasks/t1' } } });
+  notifee.getInitialNotification.mockResolvedValue({
+    notification: { data: { key: 'a', userId: 'me', href: '/tasks/t1' } },
+  });
   useSession.setState({ account: null });
   render(<AlertsWatcher />);
   await settle();
@@ -101,7 +117,9 @@ test("a due reminder is scheduled once, silences the server's, and is withdrawn 
   const sync = (tasks) => syncReminders(systemTray(), 'me', tasks);
   await sync([task, { ...task, id: 'theirs', assigneeId: 'other' }]);
   await sync([task]);
-  expect(notifee.createTriggerNotification.mock.calls).toMatchObject([[{ id: 'due:t1' }, { timestamp: Date.parse(task.dueAt) - 3_600_000 }]]);
+  expect(notifee.createTriggerNotification.mock.calls).toMatchObject([
+    [{ id: 'due:t1' }, { timestamp: Date.parse(task.dueAt) - 3_600_000 }],
+  ]);
   await showInTray(alert('a', 'Due soon: Posters'));
   expect(shownIds()).toEqual([]);
   await sync([{ ...task, cancelledAt: task.dueAt }]);

@@ -16,7 +16,9 @@ const later = (gap: number): void => server.setTime(addTime(server.services.now(
 test('an address is one account whatever its case, and its token acts as HQ once it has an organisation', async () => {
   const body = { name: 'Ada', email: ` Ada.${randomUUID()}@Example.com `, password: TEST_PASSWORD };
   const { accessToken, user } = await call(accountApi.signUp, { body });
-  await expect(call(accountApi.signUp, { body: { ...body, email: user.email } })).rejects.toMatchObject({ status: 409 });
+  await expect(call(accountApi.signUp, { body: { ...body, email: user.email } })).rejects.toMatchObject({
+    status: 409,
+  });
   const ada = apiClient(server.url, () => accessToken);
   await expect(ada.call(userApi.list)).rejects.toMatchObject({ status: 403 });
   await ada.call(accountApi.createOrganisation, { body: { name: 'Cafés' } });
@@ -25,7 +27,9 @@ test('an address is one account whatever its case, and its token acts as HQ once
 
 test('ten failed sign-ins, even in parallel, lock that account for 15 minutes and no other', async () => {
   const { hq, addPerson } = await newFranchise(server);
-  const statuses = await Promise.all(Array.from({ length: 12 }, () => signIn(hq.email, 'wrong').catch(({ status }) => status)));
+  const statuses = await Promise.all(
+    Array.from({ length: 12 }, () => signIn(hq.email, 'wrong').catch(({ status }) => status)),
+  );
   expect(statuses.sort()).toEqual([...Array(10).fill(401), 429, 429]);
   await expect(signIn(hq.email)).rejects.toMatchObject({ status: 429 });
   await signIn((await addPerson('staff')).email);
@@ -51,7 +55,8 @@ test('a refresh token works until its successor is used, and not after sign-out 
 test('changing a password needs the current one and ends the other sessions', async () => {
   const { hq } = await newFranchise(server);
   const other = await signIn(hq.email);
-  const change = (currentPassword?: string) => hq.call(accountApi.changePassword, { body: { currentPassword, password: 'another password' } });
+  const change = (currentPassword?: string) =>
+    hq.call(accountApi.changePassword, { body: { currentPassword, password: 'another password' } });
   for (const wrong of [undefined, 'wrong']) await expect(change(wrong)).rejects.toMatchObject({ status: 400 });
   await change(TEST_PASSWORD);
   await expect(refresh(other)).rejects.toMatchObject({ status: 401 });

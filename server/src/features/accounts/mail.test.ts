@@ -32,12 +32,19 @@ const server = await serverForThisFile({
   },
 });
 const { call } = server.anonymous;
-const signUp = (email: string, inviteToken?: string) => call(accountApi.signUp, { body: { name: 'Ada', email, password: TEST_PASSWORD, inviteToken } });
+const signUp = (email: string, inviteToken?: string) =>
+  call(accountApi.signUp, { body: { name: 'Ada', email, password: TEST_PASSWORD, inviteToken } });
 const mailTo = (email: string): string[] => inbox.filter((mail) => mail.includes(`To: ${email}`));
 const tokenSentTo = (email: string, screen: string): Promise<string> =>
   waitUntil(async () => mailTo(email).join().match(`https://ops.example.com/app/${screen}\\?token=(\\S+)`)![1]!);
 const isProven = async (email: string): Promise<boolean> =>
-  (await server.services.database.db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirstOrThrow()).emailProven;
+  (
+    await server.services.database.db
+      .selectFrom('users')
+      .selectAll()
+      .where('email', '=', email)
+      .executeTakeFirstOrThrow()
+  ).emailProven;
 
 test('a closed server lets in its very first account, and then only invited people', async () => {
   const outcomes = await Promise.allSettled([signUp('one@example.com'), signUp('two@example.com')]);

@@ -15,7 +15,9 @@ test('alerts are private and newest first, and only old read ones are swept away
   const start = server.services.now();
   for (const [day, title] of ['first', 'second', 'third'].entries()) {
     server.setTime(addTime(start, day * DAY));
-    await inDatabase((work) => notify(work, [{ userId: staff.id, title, body: '', targetType: 'tasks', targetId: '' }]));
+    await inDatabase((work) =>
+      notify(work, [{ userId: staff.id, title, body: '', targetType: 'tasks', targetId: '' }]),
+    );
   }
   const page = await staff.call(alertApi.list, { query: { limit: 2 } });
   expect(page).toMatchObject({ unread: 3, items: [{ title: 'third' }, { title: 'second' }] });

@@ -13,10 +13,14 @@ import { listenLive } from '#testing/live-listener';
 import { serverForThisFile } from '#testing/vitest-server';
 
 const server = await serverForThisFile();
-const invite = (by: Person, role: Role, branchIds: string[], email = `${randomUUID()}@example.com`) => by.call(inviteApi.create, { body: { email, role, branchIds } });
+const invite = (by: Person, role: Role, branchIds: string[], email = `${randomUUID()}@example.com`) =>
+  by.call(inviteApi.create, { body: { email, role, branchIds } });
 const signUp = ({ email, token }: { email: string; token?: string }) =>
-  server.anonymous.call(accountApi.signUp, { body: { name: 'Deniz', email, password: TEST_PASSWORD, inviteToken: token } });
-const edit = (by: Person, { id }: Person, body: BodyOf<typeof userApi.edit>) => by.call(userApi.edit, { params: { id }, body });
+  server.anonymous.call(accountApi.signUp, {
+    body: { name: 'Deniz', email, password: TEST_PASSWORD, inviteToken: token },
+  });
+const edit = (by: Person, { id }: Person, body: BodyOf<typeof userApi.edit>) =>
+  by.call(userApi.edit, { params: { id }, body });
 
 test('an invite works once, for its own address, and a joining manager takes an unmanaged branch', async () => {
   const { hq, addBranch } = await newFranchise(server);
@@ -87,7 +91,9 @@ test('a move or a deactivation applies to the next request and to open sockets, 
   expect([await managerOf(old), await managerOf(next)]).toEqual([null, manager.id]);
 
   const dueAt = addTime(server.services.now(), DAY);
-  const { id } = await hq.call(taskApi.create, { body: { branchId: next.id, assigneeId: manager.id, title: 'Order milk', dueAt } });
+  const { id } = await hq.call(taskApi.create, {
+    body: { branchId: next.id, assigneeId: manager.id, title: 'Order milk', dueAt },
+  });
   await edit(hq, manager, { active: false });
   await expect(manager.call(accountApi.whoAmI)).rejects.toMatchObject({ status: 401 });
   expect([await managerOf(next), (await hq.call(taskApi.read, { params: { id } })).assigneeId]).toEqual([null, null]);
