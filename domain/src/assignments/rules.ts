@@ -110,6 +110,7 @@ export const firstRun = (repeat: NonNullable<Assignment['repeat']>, from: Calend
 function describeDays({ weekdays, monthDay }: NonNullable<Assignment['repeat']>): string {
   if (monthDay) return monthDay === 31 ? 'Monthly on the last day' : `Monthly on day ${monthDay}`;
   const days = WEEKDAY_NAMES.filter((_, index) => weekdays?.includes(index + 1) ?? true);
+  if (days.join() === WEEKDAY_NAMES.slice(0, 5).join()) return 'Weekdays';
   return days.length === 7 ? 'Daily' : `Every ${days.map((day) => day.slice(0, 3)).join(', ')}`;
 }
 

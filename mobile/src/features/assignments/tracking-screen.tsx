@@ -1,41 +1,31 @@
 import type { CountedAssignment, TrackedTask, Tracking } from '@branchline/domain/assignments/records';
 import { mayManage } from '@branchline/domain/assignments/rules';
-import { STAGE_NAMES } from '@branchline/domain/assignments/stages';
 import { toggled } from '@branchline/domain/core/collections';
 import { localDate } from '@branchline/domain/core/time';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Store from 'lucide-react-native/icons/store';
-import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
-import { SearchBox } from '@/components/form/search-box';
+import { useRef, useState, type ReactElement } from 'react';
 import { ListPage } from '@/components/layout/list-page';
 import { Page } from '@/components/layout/page';
-import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/flex';
 import { NotLoaded } from '@/components/ui/read-states';
-import { Segments } from '@/components/ui/segments';
 import { useNow } from '@/hooks/use-now';
 import { useSettled } from '@/hooks/use-settled';
 import { useWideScreen } from '@/hooks/use-wide-screen';
 import { DidItWorkPanel } from '@/src/features/performance/did-it-work-panel';
 import { useActor } from '@/src/lib/session';
+import { space } from '@/src/lib/theme';
 import { AssignmentMenu } from './components/assignment-menu';
 import { BlockersPanel } from './components/blockers-panel';
 import { Brief } from './components/brief';
 import { ProgressPanel } from './components/progress-panel';
 import { ProofSheet, ProofTile } from './components/proof-tile';
-import { BranchRow, NO_REGION, RegionRow } from './components/tracked-rows';
+import { BranchRow, RegionRow } from './components/tracked-rows';
+import { TrackingFilters, type TrackingView } from './components/tracking-filters';
 import { behindIn, TrackingFooter } from './components/tracking-footer';
 import { useAssignment, useTracking, type TrackingFilter } from './use-assignments';
-
-const VIEWS = [
-  { value: 'branches', label: 'Branches' },
-  { value: 'regions', label: 'Regions' },
-  { value: 'proof', label: 'Proof' },
-] as const;
-type TrackingView = (typeof VIEWS)[number]['value'];
-const SEARCH_FROM = 12;
 
 type Line = { key: string } & ({ task: TrackedTask } | { tiles: TrackedTask[] } | Tracking['regions'][number]);
 
@@ -53,6 +43,8 @@ function Tracker({ assignment }: { assignment: CountedAssignment }): ReactElemen
   const [{ date, stage, region, q = '' }, setFilter] = useState<TrackingFilter>({});
   const [ticked, setTicked] = useState<string[]>([]);
   const [opened, setOpened] = useState<TrackedTask>();
+  const [summaryHeight, setSummaryHeight] = useState(0);
+  const list = useRef<FlashListRef<Line>>(null);
   const query = { date, stage, region: region || undefined, q: useSettled(q) || undefined };
   const flags = { withoutRegion: region === '' || undefined, withProof: view === 'proof' || undefined };
   const read = useTracking(assignment.id, { ...query, ...flags }, assignment.sentAt !== null);
@@ -66,9 +58,14 @@ function Tracker({ assignment }: { assignment: CountedAssignment }): ReactElemen
   const tracking = read.data;
   const awaiting = new Set(mayAct ? tracking?.awaitingApprovalIds : []);
   const selected = view === 'proof' ? ticked.filter((id) => awaiting.has(id)) : [];
+  // On a phone the list starts below the fold, where a change to it would go unseen.
+  function show(chosen: TrackingView): void {
+    setView(chosen);
+    list.current?.scrollToOffset({ offset: summaryHeight + space.md, animated: true });
+  }
   function narrow(filter: TrackingFilter): void {
     setFilter((current) => ({ ...current, ...filter }));
-    if (view === 'regions' && !('date' in filter)) setView('branches');
+    if (filter.stage || filter.region !== undefined) show(view === 'regions' ? 'branches' : view);
   }
   function renderLine(line: Line): ReactElement {
     if ('task' in line) return <BranchRow task={line.task} />;
@@ -93,32 +90,35 @@ function Tracker({ assignment }: { assignment: CountedAssignment }): ReactElemen
     );
   }
 
-  const narrowed = view !== 'regions' && (stage !== undefined || region !== undefined);
-  const header = tracking?.counts.total ? (
+  const narrowed = stage !== undefined || region !== undefined;
+  const header = (
     <>
-      <ProgressPanel tracking={tracking} today={localDate(now, assignment.timeZone)} stage={stage} onFilter={narrow} />
-      <BlockersPanel assignment={assignment} blockers={tracking.blockers} mayAct={mayAct} />
-      {assignment.measure ? <DidItWorkPanel assignmentId={assignment.id} /> : null}
-      <Segments
-        options={VIEWS.filter(({ value }) => value !== 'regions' || tracking.regions.length > 1)}
-        value={view}
-        onChange={setView}
-      />
-      {view !== 'regions' && tracking.counts.total >= SEARCH_FROM ? (
-        <SearchBox label="Search branches" value={q} onChange={(text) => narrow({ q: text })} />
-      ) : null}
-      {narrowed ? (
-        <Row wrap>
-          {stage ? (
-            <Chip label={STAGE_NAMES[stage]} icon={X} selected onPress={() => narrow({ stage: undefined })} />
-          ) : null}
-          {region === undefined ? null : (
-            <Chip label={region || NO_REGION} icon={X} selected onPress={() => narrow({ region: undefined })} />
-          )}
-        </Row>
+      <Column gap="md" onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}>
+        {brief}
+        {tracking?.counts.total ? (
+          <>
+            <ProgressPanel
+              tracking={tracking}
+              today={localDate(now, assignment.timeZone)}
+              stage={stage}
+              onFilter={narrow}
+            />
+            <BlockersPanel assignment={assignment} blockers={tracking.blockers} mayAct={mayAct} />
+            {assignment.measure ? <DidItWorkPanel assignmentId={assignment.id} /> : null}
+          </>
+        ) : null}
+      </Column>
+      {tracking?.counts.total ? (
+        <TrackingFilters
+          tracking={tracking}
+          view={view}
+          onView={show}
+          filter={{ stage, region, q }}
+          onFilter={narrow}
+        />
       ) : null}
     </>
-  ) : null;
+  );
   let empty = { icon: Store, title: 'No tasks yet', message: 'Each branch gets its task when the day comes.' };
   if (view === 'proof')
     empty = { icon: Camera, title: 'No photos yet', message: 'Proof shows here as branches add it.' };
@@ -135,12 +135,8 @@ function Tracker({ assignment }: { assignment: CountedAssignment }): ReactElemen
         renderItem={renderLine}
         listProps={{ getItemType: () => view }}
         empty={empty}
-        header={
-          <>
-            {brief}
-            {header}
-          </>
-        }
+        header={header}
+        listRef={list}
         footer={hasActions ? <TrackingFooter assignment={assignment} tracking={tracking} selected={selected} /> : null}
       />
       {opened ? <ProofSheet task={opened} mayReview={mayAct} onClose={() => setOpened(undefined)} /> : null}

@@ -69,6 +69,7 @@ export function TargetField({ value = NO_TARGET, onChange, error }: TargetFieldP
     setChosenMode(next === 'all' ? 'picked' : next);
     onChange(next === 'all' ? { all: true } : {});
   }
+  const pickedLabel = branches.length === 1 ? 'Branch' : 'Branches';
   const modes: { value: Mode; label: string }[] = [
     { value: 'picked', label: 'Pick' },
     ...(regions.length + tags.length > 0 ? [{ value: 'filter' as const, label: 'Region or tag' }] : []),
@@ -95,7 +96,7 @@ export function TargetField({ value = NO_TARGET, onChange, error }: TargetFieldP
       ) : null}
       {mode === 'picked' || value.branchIds?.length ? (
         <BranchesPicker
-          label={mode === 'picked' ? 'Branches' : 'Also'}
+          label={mode === 'picked' ? pickedLabel : 'Also'}
           value={value.branchIds}
           onChange={(branchIds) => change({ branchIds })}
         />

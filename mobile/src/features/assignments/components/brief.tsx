@@ -43,10 +43,10 @@ export function Brief({ assignment, now }: BriefProps): ReactElement {
     assignment.approvalRequired && 'Needs approval',
   ];
   return (
-    <Column gap="none" style={styles.brief}>
+    <Column gap="xs" style={styles.brief}>
       <Words variant="title">{title}</Words>
       <Row spread>
-        <Row wrap grow>
+        <Row grow>
           <Pill {...standingOf(assignment)} dot />
           <Words tone="soft">{describeDue(assignment, localDate(now, assignment.timeZone))}</Words>
         </Row>

@@ -86,7 +86,7 @@ export function ExtraFields({ form, original }: ExtraFieldsProps): ReactElement 
           <LineItem
             icon={SlidersHorizontal}
             title="More options"
-            detail="Steps, photos, proof, approval, repeat, send later"
+            detail="Steps, proof, approval, repeat and more"
             onPress={() => setOpen(true)}
           />
         </Panel>

@@ -81,12 +81,13 @@ export function ReadinessPanel({ form }: { form: AssignmentForm }): ReactElement
   async function move(moveBranchIds: string[]): Promise<void> {
     if (!question) return;
     const moved = await callApi(assignmentApi.check, { body: { ...question, moveBranchIds } });
-    form.setValue('moves', moved.moves);
+    const [only] = total === 1 ? moved.moves : [];
+    if (only) form.setValue('due', { date: only.date, time: only.time });
+    form.setValue('moves', only ? [] : moved.moves);
     const asked = new Set(moveBranchIds);
     const warned = distinct(moved.warnings.flatMap(({ kind, branchIds }) => (isMovable(kind) ? branchIds : [])));
     const stuck = warned.filter((id) => asked.has(id)).length;
-    if (stuck > 0)
-      flashMessage(`No time without a warning was found for ${countOf(stuck, 'branch', 'branches')}.`, 'caution');
+    if (stuck > 0) flashMessage(`No better time was found for ${countOf(stuck, 'branch', 'branches')}.`, 'caution');
   }
   function remedies(chosen: typeof warnings, close?: () => void): ReactElement {
     const all = distinct(chosen.flatMap((warning) => warning.branchIds));
