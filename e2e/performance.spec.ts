@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { assignmentApi } from '@branchline/domain/assignments/api';
 import type { Page } from '@playwright/test';
 import { PLANTED } from '#server/features/demo/planted';
 import { enterDemo } from '#testing/demo';
@@ -130,4 +131,35 @@ test('HQ changes a weight, and the score follows for a chosen range', async ({ o
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(shown(page, '75.0')).toBeVisible();
+});
+
+test('an assignment shows its measure before and after, beside a branch that started level', async ({
+  open,
+  franchise,
+  server,
+}) => {
+  const [helped, other] = [await franchise.addBranch(), await franchise.addBranch({ name: 'Moda' })];
+  server.setTime('2026-05-30T09:00:00Z');
+  const { id } = await franchise.hq.call(assignmentApi.create, {
+    body: {
+      title: 'Finish tasks on time',
+      target: { branchIds: [helped.id] },
+      due: { date: '2026-05-31', time: '12:00' },
+      measure: { kind: 'tasksOnTime' },
+    },
+  });
+  server.setTime(null);
+  for (const [branch, onTimeAfter] of [
+    [helped, 9],
+    [other, 6],
+  ] as const) {
+    await scoreRecords(franchise, branch).tasks('2026-05-20', 5, 5);
+    await scoreRecords(franchise, branch).tasks('2026-06-10', onTimeAfter, 10 - onTimeAfter);
+  }
+  const page = await open(franchise.hq, `/assignments/${id}`, { screen: 'small' });
+  await expect(shown(page, '+40.0')).toBeVisible();
+  await expect(shown(page, '+10.0')).toBeVisible();
+  await shown(page, /not what caused it/).scrollIntoViewIfNeeded();
+  await snap(page, 'performance-effect');
+  await expectAccessible(page);
 });
