@@ -1,5 +1,6 @@
 import { backup } from './backup';
 import type { Command } from './command';
+import { photoAccuracy } from './photo-accuracy';
 import { resetPassword } from './reset-password';
 import { restore } from './restore';
 import { serve } from './serve';
@@ -9,4 +10,5 @@ export const COMMANDS: Record<string, Command> = {
   backup,
   restore,
   'reset-password': resetPassword,
+  'photo-accuracy': photoAccuracy,
 };

@@ -35,6 +35,8 @@ test('the demo is a separate chain whose history runs up to now', async () => {
   expect(own.planPercent).toBeGreaterThan(30);
   expect(own.visitorsToday).toBeGreaterThan(100);
   expect((await get(hq, `/branches/${own.id}/plans/2026-06-14`)).percent).toBeGreaterThan(60);
+  const [latest, , older] = (await get(hq, '/assignments')).items.map((assignment) => assignment.counts);
+  expect([latest.done > 0 && latest.done < 40, older.done]).toEqual([true, 40]);
   const scores = (await get(hq, '/performance?from=2026-05-19&to=2026-06-15')).items.map((row) => row.score);
   expect([Math.min(...scores) < 75, Math.max(...scores) > 95]).toEqual([true, true]);
 });
