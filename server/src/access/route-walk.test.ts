@@ -34,7 +34,9 @@ test.each([...EXPECTATIONS])('%s', async (route, { who, names }) => {
   if (who === 'anyone') return expect(String(await outcome(server.anonymous, route))).not.toMatch(/^(5|403|leaked)/);
   expect(await outcome(server.anonymous, route)).toBe(401);
   if (who === 'account') {
-    return expect(String(await outcome(await signedInAs(server, homeless.id), route))).not.toMatch(/^(5|401|403|leaked)/);
+    return expect(String(await outcome(await signedInAs(server, homeless.id), route))).not.toMatch(
+      /^(5|401|403|leaked)/,
+    );
   }
   const [seen, wanted] = [{}, {}];
   async function attempt(name, person, expected) {
@@ -44,7 +46,11 @@ test.each([...EXPECTATIONS])('%s', async (route, { who, names }) => {
   await attempt('no organisation', homeless, 403);
   await attempt('another organisation', stranger, names !== 'nothing' ? 404 : who.includes('h') ? 'allowed' : 403);
   for (const [index, role] of [...'ams'].entries()) {
-    await attempt(`${role} elsewhere`, world.neighbours[index], who.includes(role) && names !== 'branch' ? 'allowed' : 403);
+    await attempt(
+      `${role} elsewhere`,
+      world.neighbours[index],
+      who.includes(role) && names !== 'branch' ? 'allowed' : 403,
+    );
   }
   for (const role of 'hams') await attempt(role, world.team[role], who.includes(role) ? 'allowed' : 403);
   expect(seen).toEqual(wanted);
@@ -54,5 +60,6 @@ test.each(OWNER_ONLY)('%s', async (route) => {
   const { s: owner, ...colleagues } = world.team;
   expect(await outcome(owner, route)).toBe('allowed');
   expect(await outcome(server.anonymous, route)).toBe(401);
-  for (const person of [...Object.values(colleagues), stranger]) expect([403, 404]).toContain(await outcome(person, route));
+  for (const person of [...Object.values(colleagues), stranger])
+    expect([403, 404]).toContain(await outcome(person, route));
 });

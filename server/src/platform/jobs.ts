@@ -34,7 +34,7 @@ export interface Jobs {
   stop: () => Promise<void>;
 }
 
-export function createJobs({ pool }: Database, log: Logger): Jobs {
+export function createJobs({ pool, embedded }: Database, log: Logger): Jobs {
   const boss = new PgBoss({
     db: { executeSql: (text, values) => pool.query(text, values) },
     archiveCompletedAfterSeconds: 3600,
@@ -59,15 +59,26 @@ export function createJobs({ pool }: Database, log: Logger): Jobs {
     workerIds.set(queue, id);
   }
 
+  async function createQueues(workers: JobWorker[]): Promise<void> {
+    // Servers that start together would deadlock in making the queues' tables, so they take turns.
+    const turn = embedded ? undefined : await pool.connect();
+    try {
+      await turn?.query(`select pg_advisory_lock(hashtext('branchline queues'))`);
+      await boss.start();
+      await boss.createQueue(SWEEP, { name: SWEEP, policy: 'stately', retryLimit: 0, expireInSeconds: 180 });
+      for (const { queue } of workers) {
+        await boss.createQueue(queue, { name: queue, retryLimit: 3, retryDelay: 5, expireInSeconds: 600 });
+      }
+    } finally {
+      turn?.release(true);
+    }
+  }
+
   return {
     async start(services, workers, sweep) {
-      await boss.start();
-      for (const { queue, run } of workers) {
-        await boss.createQueue(queue, { name: queue, retryLimit: 3, retryDelay: 5, expireInSeconds: 600 });
-        await work(queue, (data) => run(services, data));
-      }
+      await createQueues(workers);
+      for (const { queue, run } of workers) await work(queue, (data) => run(services, data));
       if (!sweep) return;
-      await boss.createQueue(SWEEP, { name: SWEEP, policy: 'stately', retryLimit: 0, expireInSeconds: 180 });
       await boss.schedule(SWEEP, '* * * * *');
       await boss.send(SWEEP, {});
       await work(SWEEP, sweep);

@@ -40,7 +40,8 @@ const firstAt = async (person: Person, path: string): Promise<Made> =>
 export async function buildWorld(server: TestServer): Promise<World> {
   const { hq, addBranch, addPerson } = await newFranchise(server);
   const [branch, other] = [await addBranch({ name: 'Own' }), await addBranch({ name: 'Other' })];
-  const crewOf = (at: { id: string }) => Promise.all((['auditor', 'manager', 'staff'] as const).map((role) => addPerson(role, [at])));
+  const crewOf = (at: { id: string }) =>
+    Promise.all((['auditor', 'manager', 'staff'] as const).map((role) => addPerson(role, [at])));
   const [auditor, manager, staff] = (await crewOf(branch)) as [Person, Person, Person];
   const branchId = branch.id;
 
@@ -48,19 +49,37 @@ export async function buildWorld(server: TestServer): Promise<World> {
   const freeDay = (): CalendarDate => addDays(TODAY, (days += 1));
   const target = { branchIds: [branchId] };
   const due = { date: '2026-06-05', time: '10:00' };
-  const lesson = { title: 'Lesson', kind: 'theory', body: 'Text', passMark: 50, quiz: [{ q: 'Yes?', options: ['Yes', 'No'], answer: 0 }] };
+  const lesson = {
+    title: 'Lesson',
+    kind: 'theory',
+    body: 'Text',
+    passMark: 50,
+    quiz: [{ q: 'Yes?', options: ['Yes', 'No'], answer: 0 }],
+  };
   const checklist = { name: 'Check', type: 'general', items: [{ text: 'Clean', requiresPhoto: false, weight: 1 }] };
-  const schedule = { name: 'Daily', branchIds: [branchId], weekdays: [3], tasks: [{ title: 'Open', start: '13:00', end: '14:00', steps: [] }] };
+  const schedule = {
+    name: 'Daily',
+    branchIds: [branchId],
+    weekdays: [3],
+    tasks: [{ title: 'Open', start: '13:00', end: '14:00', steps: [] }],
+  };
   const issue = { branchId, title: 'Leak', category: 'Facilities', severity: 1 };
   const task = { branchId, dueAt: '2026-06-04T09:00:00Z', title: 'Task', steps: ['Step'] };
   const assignment = { title: 'Posters', target, due };
-  const shift = (day = freeDay()) => ({ branchId, userId: staff.id, start: `${day}T06:00:00Z`, end: `${day}T12:00:00Z` });
+  const shift = (day = freeDay()) => ({
+    branchId,
+    userId: staff.id,
+    start: `${day}T06:00:00Z`,
+    end: `${day}T12:00:00Z`,
+  });
   const leave = (day = freeDay()) => ({ from: day, to: day });
   const invite = () => ({ email: `${randomUUID()}@example.com`, role: 'staff', branchIds: [branchId] });
   const closure = (day = freeDay()) => ({ id: randomUUID(), target, from: day, to: day });
 
   const { id: moduleId } = await post(hq, '/training-modules', lesson);
-  const curricula = await Promise.all(['auditor', 'manager', 'staff'].map((role) => post(hq, '/curricula', { role, moduleIds: [moduleId] })));
+  const curricula = await Promise.all(
+    ['auditor', 'manager', 'staff'].map((role) => post(hq, '/curricula', { role, moduleIds: [moduleId] })),
+  );
   const template = await post(hq, '/checklist-templates', checklist);
   const clockIn = await post(staff, '/clock-events', { branchId, type: 'in', at: '2026-06-02T06:00:00Z' });
   const key = await uploadPhoto(staff);
@@ -149,7 +168,13 @@ export async function buildWorld(server: TestServer): Promise<World> {
     const [method, path = ''] = route.split(' ');
     const make = path.includes(':id') ? (records[route] ?? records[path.split('/')[1] ?? '']) : undefined;
     const record = (await make?.()) ?? { id: '' };
-    const params: Record<string, string | undefined> = { id: record.id, key, date: TODAY, stepId: record.steps?.[0]?.id, itemId: template.items?.[0]?.id };
+    const params: Record<string, string | undefined> = {
+      id: record.id,
+      key,
+      date: TODAY,
+      stepId: record.steps?.[0]?.id,
+      itemId: template.items?.[0]?.id,
+    };
     const body = bodies[route] ?? (method === 'GET' || method === 'DELETE' ? undefined : {});
     return {
       url: `${path.replace(/:(\w+)/g, (_, name: string) => params[name] ?? '')}?${queries[route] ?? ''}`,
