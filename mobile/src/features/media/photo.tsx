@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSlow } from '@/hooks/use-slow';
 import { callApi } from '@/src/lib/api/http';
+import { untilLoaded } from '@/src/lib/api/query-client';
 import { jpegUri } from '@/src/lib/jpeg-uri';
 import { useQueuedPhoto } from '@/src/lib/queue/use-queue';
 import { photoFiles } from '@/src/lib/storage/photo-files';
@@ -39,7 +40,7 @@ export function Photo({ mediaKey, size = 'thumb', label = 'Photo', style }: Phot
     queryKey: ['photo', mediaKey, size],
     queryFn: () => loadPhoto(mediaKey, size, file),
     networkMode: 'offlineFirst',
-    staleTime: 'static',
+    staleTime: untilLoaded,
     gcTime: KEPT_IN_MEMORY_MS[size],
   });
   const slow = useSlow(isFetching);

@@ -4,6 +4,7 @@ import { tooLarge } from '@branchline/domain/core/refusal';
 import { mediaApi } from '@branchline/domain/media/api';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { callApi } from '@/src/lib/api/http';
+import { untilLoaded } from '@/src/lib/api/query-client';
 import { sendUpload } from '@/src/lib/api/upload';
 import { newId } from '@/src/lib/new-id';
 import { useSession } from '@/src/lib/session';
@@ -40,7 +41,7 @@ export function useVideoSource(key: string | null | undefined): string | null {
   const { data } = useQuery({
     queryKey: ['video-link', key],
     queryFn: key ? () => callApi(mediaApi.link, { params: { key } }) : skipToken,
-    staleTime: 'static',
+    staleTime: untilLoaded,
     gcTime: 0,
   });
   return data ? serverAddress + data.url : null;

@@ -15,6 +15,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** A `staleTime` for what never needs loading twice, but is tried again on reconnecting if it failed. */
+export const untilLoaded = ({ state }: { state: { data: unknown } }): 'static' | 0 => (state.data ? 'static' : 0);
+
 function isTouchedBy({ topics, branchIds }: ChangeEvent, query: Query): boolean {
   const meta = query.meta as ReadMeta | undefined;
   if (!meta?.topics.some((topic) => topics.includes(topic))) return false;

@@ -6,7 +6,7 @@ const PROBE_EVERY_MS = 3000;
 
 let watched: string | undefined;
 let nextProbe: ReturnType<typeof setTimeout> | undefined;
-let lastProbe = 0;
+let [lastAsked, lastHeard] = [0, 0];
 
 /**
  * Online means that the server answers. A device can have Wi-Fi and no way out, and a laptop
@@ -14,13 +14,15 @@ let lastProbe = 0;
  */
 export async function checkServer(): Promise<void> {
   if (!watched) return;
-  clearTimeout(nextProbe);
-  const probe = (lastProbe += 1);
+  const probe = (lastAsked += 1);
   const answered = await axios.get(`${watched}/health`, { timeout: PROBE_TIMEOUT_MS }).then(
     ({ status }) => status === 204,
     () => false,
   );
-  if (probe !== lastProbe) return;
+  // A slow failure must not undo what a later probe has found.
+  if (probe <= lastHeard) return;
+  lastHeard = probe;
+  clearTimeout(nextProbe);
   onlineManager.setOnline(answered);
   if (!answered) nextProbe = setTimeout(checkServer, PROBE_EVERY_MS);
 }
@@ -33,7 +35,7 @@ export function watchServer(address: string): () => void {
   void checkServer();
   return () => {
     watched = undefined;
-    lastProbe += 1;
+    lastHeard = lastAsked;
     clearTimeout(nextProbe);
   };
 }

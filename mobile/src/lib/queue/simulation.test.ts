@@ -43,7 +43,9 @@ test('three devices with bad networks, restarts and wrong clocks lose nothing, d
   const devices: TestDevice[] = [];
   for (const [index, clockErrorMs] of CLOCK_ERRORS.entries()) {
     const device = new TestDevice(await addPerson('manager', [{ id: branchId }]));
-    devices.push(await Object.assign(device, { clockErrorMs, network: badNetwork(dice(SEED + index + 1), counts) }).start());
+    devices.push(
+      await Object.assign(device, { clockErrorMs, network: badNetwork(dice(SEED + index + 1), counts) }).start(),
+    );
   }
 
   // What each user was shown, kept apart from the queue and the server.

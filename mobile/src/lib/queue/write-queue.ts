@@ -90,7 +90,7 @@ export async function openWriteQueue({ userId, store, client, ...on }: Surroundi
     const watcher = takeWatcher(write.key);
     if (watcher) return writes.drop(write.key).then(() => watcher.reject(error));
     await writes.change(write.key, { state: 'refused', reason: error.message });
-    on.onProblem(`${write.label}: ${error.message}`);
+    on.onProblem(`“${write.label}” was not saved. ${error.message}`);
   }
 
   /** What was typed must not wait for a photo that will never arrive. */
@@ -98,7 +98,7 @@ export async function openWriteQueue({ userId, store, client, ...on }: Surroundi
     const keys = failed.map(({ key }) => key);
     for (const key of keys) await photos.change(key, { missedBy: write.label });
     await writes.change(write.key, withoutPhotos(write, keys));
-    on.onProblem(`${write.label}: a photo could not be sent. ${RETAKE}`);
+    on.onProblem(`A photo for “${write.label}” could not be sent. ${RETAKE}`);
   }
 
   /** The server clears uploads that nothing used for months. Says whether there was anything to send again. */
