@@ -29,7 +29,7 @@ function trendPicture({ trend }: Scorecard): string {
     (tick) =>
       `<path d="M30 ${scale.y(tick)}H672" stroke="${color.line}"/><text x="0" y="${scale.y(tick) + 4}">${tick}</text>`,
   );
-  return `<h2>Score over the previous seven days</h2>
+  return `<h2>Trend</h2><small>Each point is the score of the seven days up to its date.</small>
     <svg viewBox="0 0 680 128" role="img" aria-label="Score by day: ${values.map(formatScore).join(', ')}">${grid.join('')}
     <path d="${linePath(values, scale)}" fill="none" stroke="${color.accent}" stroke-width="2.5" stroke-linecap="round"/>
     <text x="30" y="125">${trend[0]?.date}</text><text x="672" y="125" text-anchor="end">${trend.at(-1)?.date}</text></svg>`;

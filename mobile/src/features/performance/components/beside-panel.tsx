@@ -23,7 +23,7 @@ export function BesidePanel({ card }: { card: Scorecard }): ReactElement {
       <Row top>
         <Figure label="Visitors" value={formatAmount(footfall.visitors)} detail={was(previousFootfall.visitors)} />
         <Figure
-          label="Per hour rostered"
+          label="Per staff hour"
           value={formatAmount(footfall.perRosteredHour, 1)}
           detail={was(previousFootfall.perRosteredHour, 1)}
         />
