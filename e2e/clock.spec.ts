@@ -3,7 +3,10 @@ import { clockApi } from '@branchline/domain/workforce/api';
 import { newRota } from '#testing/rota';
 import { button, expect, expectAccessible, field, shown, snap, test } from './support/journey';
 
-test('Check 8: clocking in again, by a double tap or from a second device, says so and adds no event', async ({ open, server }) => {
+test('Check 8: clocking in again, by a double tap or from a second device, says so and adds no event', async ({
+  open,
+  server,
+}) => {
   const { ada } = await newRota(server);
   const types = async () => (await ada.call(clockApi.list)).items.map((event) => event.type);
   const [phone, tablet] = [await open(ada, '/clock'), await open(ada, '/clock', { screen: 'small' })];

@@ -4,8 +4,10 @@ import { newRota, type Rota } from '#testing/rota';
 import { button, expect, expectAccessible, shown, snap, test } from './support/journey';
 
 const WEEK = '/shifts?date=2026-06-03';
-const cell = (page: Page, name: string, day: string): Locator => page.getByRole('button', { name: `Add shift for ${name} on ${day}` });
-const datesOf = async ({ ada }: Rota): Promise<string[]> => (await ada.call(shiftApi.list)).items.map((shift) => shift.date);
+const cell = (page: Page, name: string, day: string): Locator =>
+  page.getByRole('button', { name: `Add shift for ${name} on ${day}` });
+const datesOf = async ({ ada }: Rota): Promise<string[]> =>
+  (await ada.call(shiftApi.list)).items.map((shift) => shift.date);
 
 async function centreOf(target: Locator): Promise<{ x: number; y: number }> {
   const { x, y, width, height } = (await target.boundingBox())!;
@@ -24,18 +26,27 @@ async function dragByMouse(page: Page, from: Locator, to: Locator): Promise<void
 async function dragByFinger(page: Page, from: Locator, to: Locator, hold?: () => Promise<void>): Promise<void> {
   const input = await page.context().newCDPSession(page);
   const [start, end] = [await centreOf(from), await centreOf(to)];
-  const pointAt = (share: number) => [{ x: start.x + (end.x - start.x) * share, y: start.y + (end.y - start.y) * share }];
+  const pointAt = (share: number) => [
+    { x: start.x + (end.x - start.x) * share, y: start.y + (end.y - start.y) * share },
+  ];
   await input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: pointAt(0) });
   await hold?.();
-  for (const share of [0.25, 0.5, 0.75, 1]) await input.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: pointAt(share) });
+  for (const share of [0.25, 0.5, 0.75, 1])
+    await input.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: pointAt(share) });
   if (hold) await snap(page, 'shifts-dragging');
   await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('a manager drags shifts with a mouse, also offline, then copies the week and deletes one', async ({ open, server }) => {
+test('a manager drags shifts with a mouse, also offline, then copies the week and deletes one', async ({
+  open,
+  server,
+}) => {
   const rota = await newRota(server);
   await rota.plan('2026-05-31', '22:00-06:00', rota.manager);
-  await rota.manager.call(leaveApi.decide, { params: await rota.askLeave('2026-06-05', '2026-06-05'), body: { state: 'approved' } });
+  await rota.manager.call(leaveApi.decide, {
+    params: await rota.askLeave('2026-06-05', '2026-06-05'),
+    body: { state: 'approved' },
+  });
   const page = await open(rota.manager, WEEK, { screen: 'desktop' });
   await expect(shown(page, 'until 06:00')).toBeVisible();
   await dragByMouse(page, button(page, 'Add a 09:00–17:00 shift'), cell(page, 'Ada Yılmaz', 'Tue'));
@@ -64,10 +75,24 @@ test('a manager drags shifts with a mouse, also offline, then copies the week an
 
 test('on a phone a finger drags a held shift to a colleague, and an auditor only reads', async ({ open, server }) => {
   const rota = await newRota(server);
-  const names = ['Burak Demir', 'Ceren Aydın', 'Deniz Koç', 'Elif Şahin', 'Fatma Çelik', 'Gül Arslan', 'Hakan Öz', 'İpek Tan'];
+  const names = [
+    'Burak Demir',
+    'Ceren Aydın',
+    'Deniz Koç',
+    'Elif Şahin',
+    'Fatma Çelik',
+    'Gül Arslan',
+    'Hakan Öz',
+    'İpek Tan',
+  ];
   for (const [index, name] of names.entries()) {
     const person = await rota.addPerson('staff', [rota.branch], name);
-    for (const day of [1, 2, 4]) await rota.plan(`2026-06-0${day + (index % 3)}`, ['06:00-14:00', '22:00-06:00', '14:00-22:00'][index % 3]!, person);
+    for (const day of [1, 2, 4])
+      await rota.plan(
+        `2026-06-0${day + (index % 3)}`,
+        ['06:00-14:00', '22:00-06:00', '14:00-22:00'][index % 3]!,
+        person,
+      );
   }
   await rota.askLeave('2026-06-06', '2026-06-07');
   const page = await open(rota.manager, WEEK);

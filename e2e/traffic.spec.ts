@@ -31,7 +31,14 @@ test('a manager enters counts, and HQ connects a counter and compares branches',
   await button(office, 'Close').click();
   const day = [20, 65, 90, 70, 110, 200, 190, 120, 85, 130, 170, 150, 80, 35];
   const counts = ['IST-01', 'IST-02'].flatMap((branchCode) =>
-    [1, 2].flatMap((date) => day.map((visitors, index) => ({ branchCode, date: `2026-06-0${date}`, hour: 7 + index, visitors: visitors + date * (index % 3) * 12 }))),
+    [1, 2].flatMap((date) =>
+      day.map((visitors, index) => ({
+        branchCode,
+        date: `2026-06-0${date}`,
+        hour: 7 + index,
+        visitors: visitors + date * (index % 3) * 12,
+      })),
+    ),
   );
   const feed = () => apiClient(server.url, () => key).call(trafficApi.feed, { body: { counts } });
   await feed();

@@ -4,13 +4,11 @@ import { notAllowed } from '@branchline/domain/core/refusal';
 import { localDate, type CalendarDate } from '@branchline/domain/core/time';
 import { router, useLocalSearchParams } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
-import { useState, type ReactElement } from 'react';
-import { OptionList } from '@/components/form/option-list';
+import type { ReactElement } from 'react';
 import { Page } from '@/components/layout/page';
-import { Sheet } from '@/components/layout/sheet';
-import { GlyphButton } from '@/components/ui/glyph-button';
 import { NothingYet, NotLoaded } from '@/components/ui/read-states';
 import { useNow } from '@/hooks/use-now';
+import { BranchSwitch } from '@/src/features/tasks/components/branch-switch';
 import { useActor } from '@/src/lib/session';
 import { useBranches, useWorkingBranch } from './use-branches';
 
@@ -63,26 +61,12 @@ export function ForBranchDay({
   );
 }
 
-/** A top-bar button that changes the branch of such a screen, for those who have several. */
-export function BranchSwitch({ branchId }: { branchId: string }): ReactElement | null {
-  const { branches } = useBranches();
+/** The top-bar button that changes the branch of such a screen, and with it the working branch. */
+export function ChangeBranch({ branchId }: { branchId: string }): ReactElement {
   const [, setWorking] = useWorkingBranch();
-  const [open, setOpen] = useState(false);
-  if (branches.length < 2) return null;
   function pick(picked: string): void {
-    setOpen(false);
     setWorking(picked);
     router.setParams({ branchId: picked });
   }
-  const options = open
-    ? branches.map(({ id, name, code }) => ({ value: id, label: name, detail: code ?? undefined }))
-    : [];
-  return (
-    <>
-      <GlyphButton icon={Store} label="Change branch" onPress={() => setOpen(true)} />
-      <Sheet open={open} onClose={() => setOpen(false)} title="Branch">
-        <OptionList options={options} selected={[branchId]} role="radio" onPick={pick} />
-      </Sheet>
-    </>
-  );
+  return <BranchSwitch value={branchId} onChange={pick} />;
 }

@@ -37,7 +37,7 @@ export function ClockPanel({ tall }: { tall?: boolean }): ReactElement {
   const [working] = useWorkingBranch();
   const [chosen, setChosen] = useState<string>();
   const [correcting, setCorrecting] = useState(false);
-  const { settling, problem, punch } = useClocking();
+  const { settling, problem, punch } = useClocking(read.data?.state);
   const now = useNow();
   const shift = shiftAt(useOwnShifts().shifts, now);
   // With no answer and no network, the clock must still take a tap.

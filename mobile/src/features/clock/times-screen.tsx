@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { ListPage } from '@/components/layout/list-page';
 import { GlyphButton } from '@/components/ui/glyph-button';
 import { PeriodStepper } from '@/components/ui/period-stepper';
-import { BranchSwitch, ForBranchDay, showDate, type BranchDay } from '@/src/features/branches/branch-day';
+import { ChangeBranch, ForBranchDay, showDate, type BranchDay } from '@/src/features/branches/branch-day';
 import { useColleagues } from '@/src/features/people/use-colleagues';
 import { useRead } from '@/src/lib/api/use-read';
 import { exportCsv } from '@/src/lib/export-csv';
@@ -34,7 +34,7 @@ function TimesPage({ branch, date, today }: BranchDay): ReactElement {
         label={branch.name}
         actions={
           <>
-            <BranchSwitch branchId={branch.id} />
+            <ChangeBranch branchId={branch.id} />
             <GlyphButton icon={Download} label="Export CSV" disabled={people.length === 0} onPress={download} />
           </>
         }

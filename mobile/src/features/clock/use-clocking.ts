@@ -7,6 +7,7 @@ import { feelTap } from '@/src/lib/feedback';
 import { saveWrite } from '@/src/lib/queue/writes';
 
 const SETTLE_MS = 3000;
+const ALREADY_OUT = 'Already clocked out';
 
 interface Clocking {
   /** The tap that has just been made. Until it settles, another tap repeats it and never reverses it. */
@@ -15,7 +16,7 @@ interface Clocking {
   punch: (type: ClockEvent['type'], branchId: string) => Promise<void>;
 }
 
-export function useClocking(): Clocking {
+export function useClocking(state: ClockEvent['type'] | undefined): Clocking {
   // A second tap can come before the next render, so state alone would miss it.
   const tapped = useRef<Clocking['settling']>(null);
   const [settling, setSettling] = useState<Clocking['settling']>(null);
@@ -26,7 +27,8 @@ export function useClocking(): Clocking {
     setSettling(type);
   }
   async function punch(type: ClockEvent['type'], branchId: string): Promise<void> {
-    if (tapped.current) return setProblem(tapped.current === 'in' ? ALREADY_IN : 'Already clocked out');
+    if (tapped.current || type === state)
+      return setProblem((tapped.current ?? type) === 'in' ? ALREADY_IN : ALREADY_OUT);
     hold(type);
     setTimeout(() => hold(null), SETTLE_MS);
     setProblem(null);
@@ -38,5 +40,6 @@ export function useClocking(): Clocking {
       void refreshReads({ topics: ['clock'], branchIds: null });
     }
   }
-  return { settling, problem, punch };
+  const outdated = problem === (state === 'in' ? ALREADY_OUT : ALREADY_IN);
+  return { settling, problem: outdated ? null : problem, punch };
 }

@@ -3,6 +3,7 @@ import { AUDITORS, hasRole } from '@branchline/domain/accounts/roles';
 import { checklistApi } from '@branchline/domain/audits/api';
 import { branchApi } from '@branchline/domain/branches/api';
 import { LIMITS } from '@branchline/domain/core/limits';
+import { clockApi, shiftApi } from '@branchline/domain/workforce/api';
 import { prefetchRead } from '@/src/lib/api/use-read';
 import { useSession } from '@/src/lib/session';
 
@@ -13,6 +14,8 @@ export async function readAhead(): Promise<void> {
   await Promise.all([
     prefetchRead(branchApi.directory),
     prefetchRead(accountApi.colleagues),
+    prefetchRead(clockApi.state),
+    prefetchRead(shiftApi.mine),
     hasRole({ role }, AUDITORS) && prefetchRead(checklistApi.list, { query: { limit: LIMITS.pageSize } }),
   ]);
 }

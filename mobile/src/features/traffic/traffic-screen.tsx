@@ -17,7 +17,7 @@ import { Panel } from '@/components/ui/panel';
 import { PeriodStepper } from '@/components/ui/period-stepper';
 import { Loaded, NothingYet } from '@/components/ui/read-states';
 import { Words } from '@/components/ui/words';
-import { BranchSwitch, ForBranchDay, showDate, type BranchDay } from '@/src/features/branches/branch-day';
+import { ChangeBranch, ForBranchDay, showDate, type BranchDay } from '@/src/features/branches/branch-day';
 import { useActor } from '@/src/lib/session';
 import { HourBars } from './components/hour-bars';
 import { useDayTraffic } from './use-day-traffic';
@@ -69,7 +69,7 @@ function TrafficPage({ branch, date, today }: BranchDay): ReactElement {
     <Page
       title="Traffic"
       label={branch.name}
-      actions={<BranchSwitch branchId={branch.id} />}
+      actions={<ChangeBranch branchId={branch.id} />}
       footer={hasRole(actor, MANAGERS) && <ActionButton label="Enter counts" onPress={open('/traffic/counts')} />}
     >
       <PeriodStepper unit="day" date={date} today={today} untilToday onChange={showDate} />

@@ -23,7 +23,8 @@ test('both ends of a night belong to its shift, and so does a first clock-in aft
 
 test('of two clock-ins sent together one counts, and a retry changes nothing', async () => {
   const { ada, branch } = await newRota(server);
-  const clock = (type: 'in' | 'out', id = randomUUID()) => ada.call(clockApi.create, { body: { id, branchId: branch.id, type } });
+  const clock = (type: 'in' | 'out', id = randomUUID()) =>
+    ada.call(clockApi.create, { body: { id, branchId: branch.id, type } });
   const both = await Promise.allSettled([clock('in'), clock('in')]);
   expect(both.filter((each) => each.status === 'rejected')).toMatchObject([{ reason: ALREADY_IN }]);
   const id = randomUUID();
@@ -64,9 +65,11 @@ test('a forgotten clock-out adds no hours until it is corrected, and the correct
   await punch('out', '2026-06-02 09:00');
   expect(await times()).toMatchObject([{ forgotten: true, minutes: null }]);
 
-  const correct = (person: typeof ada, wall: string) => person.call(clockApi.correct, { params: clockIn, body: { outAt: at(wall) } });
+  const correct = (person: typeof ada, wall: string) =>
+    person.call(clockApi.correct, { params: clockIn, body: { outAt: at(wall) } });
   const [auditor, colleague] = [await addPerson('auditor', [branch]), await addPerson('staff', [branch])];
-  for (const person of [auditor, colleague]) await expect(correct(person, '2026-06-01 17:00')).rejects.toMatchObject({ status: 403 });
+  for (const person of [auditor, colleague])
+    await expect(correct(person, '2026-06-01 17:00')).rejects.toMatchObject({ status: 403 });
   await expect(correct(ada, '2026-06-01 08:00')).rejects.toMatchObject({ status: 400 });
   expect(await correct(manager, '2026-06-01 17:30')).toEqual(await correct(manager, '2026-06-01 17:30'));
   await expect(correct(ada, '2026-06-01 17:00')).rejects.toMatchObject({ status: 409 });
@@ -83,7 +86,11 @@ test('links and lateness come out the same in whatever order events and shift ed
       const { plan, punch, at, manager, ada } = await newRota(server);
       const shift = await plan('2026-06-10', '09:00-17:00');
       const steps = [
-        () => manager.call(shiftApi.edit, { params: shift, body: { start: at('2026-06-01 08:30'), end: at('2026-06-01 17:00') } }),
+        () =>
+          manager.call(shiftApi.edit, {
+            params: shift,
+            body: { start: at('2026-06-01 08:30'), end: at('2026-06-01 17:00') },
+          }),
         // A clock-in straight after another would be refused, so the first stint arrives whole.
         () => punch('out', '2026-06-01 12:00').then(() => punch('in', '2026-06-01 09:00')),
         () => punch('in', '2026-06-01 12:30'),
@@ -93,9 +100,15 @@ test('links and lateness come out the same in whatever order events and shift ed
       for (const step of order) await steps[step]!();
       const events = async () => (await ada.call(clockApi.list)).items.map(({ shiftId, late }) => [shiftId, late]);
       expect(await events()).toEqual([true, false, false, false].map((late) => [shift.id, late]));
-      expect(await ada.call(shiftApi.read, { params: shift })).toMatchObject({ firstInAt: at('2026-06-01 09:00'), late: true });
+      expect(await ada.call(shiftApi.read, { params: shift })).toMatchObject({
+        firstInAt: at('2026-06-01 09:00'),
+        late: true,
+      });
 
-      const moved = await manager.call(shiftApi.edit, { params: shift, body: { start: at('2026-07-20 09:00'), end: at('2026-07-20 17:00') } });
+      const moved = await manager.call(shiftApi.edit, {
+        params: shift,
+        body: { start: at('2026-07-20 09:00'), end: at('2026-07-20 17:00') },
+      });
       expect(moved).toMatchObject({ firstInAt: null, late: false });
       expect(await events()).toEqual(Array(4).fill([null, false]));
     }),

@@ -9,11 +9,15 @@ const APPROVE = { state: 'approved' } as const;
 
 test('approved leave blocks any overlap with its days, on the clock of the branch', async () => {
   const { askLeave, plan, manager, ada } = await newRota(server, 'America/Los_Angeles');
-  await expect(askLeave('2026-06-05', '2026-06-03')).rejects.toMatchObject({ fields: { to: 'The last day must be on or after the first' } });
+  await expect(askLeave('2026-06-05', '2026-06-03')).rejects.toMatchObject({
+    fields: { to: 'The last day must be on or after the first' },
+  });
   const params = await askLeave('2026-06-03', '2026-06-05');
   const approve = () => manager.call(leaveApi.decide, { params, body: APPROVE });
   expect(await approve()).toEqual(await approve());
-  await expect(manager.call(leaveApi.decide, { params, body: { state: 'rejected' } })).rejects.toMatchObject({ status: 409 });
+  await expect(manager.call(leaveApi.decide, { params, body: { state: 'rejected' } })).rejects.toMatchObject({
+    status: 409,
+  });
   const refusal = { status: 409, message: 'Ada Yılmaz is on approved leave: Wed 3 Jun – Fri 5 Jun' };
   await expect(plan('2026-06-02', '22:00-00:01')).rejects.toMatchObject(refusal);
   await expect(plan('2026-06-05', '23:59-06:00')).rejects.toMatchObject(refusal);
@@ -41,7 +45,10 @@ test('approving over shifts lists them, and removes them once confirmed', async 
 test('an approval and a shift sent together never both succeed', async () => {
   const { askLeave, plan, hq } = await newRota(server);
   const params = await askLeave('2026-06-03', '2026-06-05');
-  const both = await Promise.allSettled([hq.call(leaveApi.decide, { params, body: APPROVE }), plan('2026-06-04', '09:00-17:00')]);
+  const both = await Promise.allSettled([
+    hq.call(leaveApi.decide, { params, body: APPROVE }),
+    plan('2026-06-04', '09:00-17:00'),
+  ]);
   expect(both.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
 });
 

@@ -17,7 +17,9 @@ test('shifts may touch but not overlap, also across branches and when sent toget
   }
   await plan('2026-06-01', '13:00-17:00');
 
-  const together = await Promise.allSettled(['09:00-13:00', '10:00-14:00', '11:00-15:00'].map((times) => plan('2026-06-02', times)));
+  const together = await Promise.allSettled(
+    ['09:00-13:00', '10:00-14:00', '11:00-15:00'].map((times) => plan('2026-06-02', times)),
+  );
   expect(together.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
 
   const other = await addBranch({ name: 'Moda' });
@@ -30,16 +32,25 @@ test('shifts may touch but not overlap, also across branches and when sent toget
 test('a night shift lasts nine hours when the clocks go back, and its copy keeps its wall times', async () => {
   const { plan, manager, branch } = await newRota(server, 'Europe/Berlin');
   const night = await plan('2026-10-24', '22:00-06:00');
-  expect(night).toMatchObject({ date: '2026-10-24', start: '2026-10-24T20:00:00.000Z', end: '2026-10-25T05:00:00.000Z' });
+  expect(night).toMatchObject({
+    date: '2026-10-24',
+    start: '2026-10-24T20:00:00.000Z',
+    end: '2026-10-25T05:00:00.000Z',
+  });
   const params = { id: branch.id, date: '2026-10-28' };
   await manager.call(shiftApi.copyWeek, { params });
-  expect((await manager.call(shiftApi.week, { params })).shifts).toMatchObject([{ start: '2026-10-31T21:00:00.000Z', end: '2026-11-01T05:00:00.000Z' }]);
+  expect((await manager.call(shiftApi.week, { params })).shifts).toMatchObject([
+    { start: '2026-10-31T21:00:00.000Z', end: '2026-11-01T05:00:00.000Z' },
+  ]);
 });
 
 test('copying a week names what it leaves out, tells each person once, and is safe to repeat', async () => {
   const { plan, manager, ada, branch, askLeave } = await newRota(server);
   for (const day of ['18', '19', '20', '21']) await plan(`2026-05-${day}`, '14:00-22:00');
-  await manager.call(leaveApi.decide, { params: await askLeave('2026-05-26', '2026-05-26'), body: { state: 'approved' } });
+  await manager.call(leaveApi.decide, {
+    params: await askLeave('2026-05-26', '2026-05-26'),
+    body: { state: 'approved' },
+  });
   await plan('2026-05-28', '14:00-22:00');
   const params = { id: branch.id, date: '2026-05-25' };
   const skipped = ['Tue 26 May 14:00–22:00. Ada Yılmaz is on approved leave: Tue 26 May'];
@@ -55,7 +66,9 @@ test('people are told of edits, and edits that add up to nonsense are refused', 
   await manager.call(shiftApi.edit, { params, body: { end: at('2026-06-01 12:00') } });
   const stale = { end: at('2026-06-01 20:00'), editedAt: '2026-05-01T00:00:00Z' };
   expect(await manager.call(shiftApi.edit, { params, body: stale })).toMatchObject({ end: at('2026-06-01 12:00') });
-  await expect(manager.call(shiftApi.edit, { params, body: { ...stale, start: at('2026-06-01 13:00') } })).rejects.toMatchObject({ status: 400 });
+  await expect(
+    manager.call(shiftApi.edit, { params, body: { ...stale, start: at('2026-06-01 13:00') } }),
+  ).rejects.toMatchObject({ status: 400 });
   await manager.call(shiftApi.edit, { params, body: { userId: can.id } });
   await manager.call(shiftApi.remove, { params });
   expect(await alertTitlesOf(ada)).toEqual(['New shift', 'Shift changed', 'Shift removed']);

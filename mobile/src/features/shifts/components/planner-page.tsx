@@ -13,7 +13,7 @@ import { GlyphButton } from '@/components/ui/glyph-button';
 import { PeriodStepper } from '@/components/ui/period-stepper';
 import { NothingYet, NotLoaded } from '@/components/ui/read-states';
 import { useWideScreen } from '@/hooks/use-wide-screen';
-import { BranchSwitch, showDate, type BranchDay } from '@/src/features/branches/branch-day';
+import { ChangeBranch, showDate, type BranchDay } from '@/src/features/branches/branch-day';
 import { flashError } from '@/src/lib/feedback';
 import { useActor } from '@/src/lib/session';
 import { DragArea, usePlace } from '../drag/drag-area';
@@ -63,7 +63,7 @@ export function PlannerPage({ branch, date, today }: BranchDay): ReactElement {
       label={branch.name}
       actions={
         <>
-          <BranchSwitch branchId={branch.id} />
+          <ChangeBranch branchId={branch.id} />
           <PlannerMenu branchId={branch.id} date={date} />
           {mayPlan ? <GlyphButton icon={Plus} label="Add shift" variant="primary" onPress={() => addByForm()} /> : null}
         </>
