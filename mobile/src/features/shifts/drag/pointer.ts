@@ -1,4 +1,8 @@
 import type { GestureResponderEvent, View } from 'react-native';
+import type { Box } from './box';
+
+export const measureBox = (view: View, report: (box: Box) => void): void =>
+  view.measure((_x, _y, width, height, left, top) => report({ left, top, width, height }));
 
 export const isMouse = (_event: GestureResponderEvent): boolean => false;
 

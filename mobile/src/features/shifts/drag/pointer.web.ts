@@ -1,4 +1,11 @@
 import type { GestureResponderEvent, View } from 'react-native';
+import type { Box } from './box';
+
+/** At once: the browser's `measure` waits for a timer, which a quick drag can outrun. */
+export function measureBox(view: View, report: (box: Box) => void): void {
+  const { left, top, width, height } = (view as unknown as HTMLElement).getBoundingClientRect();
+  report({ left, top, width, height });
+}
 
 export const isMouse = ({ nativeEvent }: GestureResponderEvent): boolean =>
   (nativeEvent as { type?: string }).type?.startsWith('mouse') ?? false;

@@ -1,4 +1,3 @@
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import type { GestureResponderEvent, View } from 'react-native';
 import { createShiftDrag } from './shift-drag';
 

@@ -1,17 +1,12 @@
 import type { GestureResponderEvent, View, ViewProps } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { feelTap } from '@/src/lib/feedback';
-import { isMouse } from './pointer';
+import type { Box } from './box';
+import { isMouse, measureBox } from './pointer';
 
 const HOLD_MS = 300;
 const SLOP = 8;
 
-export interface Box {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
 export interface Cargo {
   label: string;
   /** Outside the scrolling list, so a finger need not hold it first. */
@@ -51,9 +46,7 @@ export function createShiftDrag(): ShiftDrag {
 
   function measure(): void {
     const fresh = (boxes = new Map<string, Box>());
-    for (const [view, name] of views) {
-      view.measure((_x, _y, width, height, left, top) => fresh.set(name, { left, top, width, height }));
-    }
+    for (const [view, name] of views) measureBox(view, (box) => fresh.set(name, box));
   }
   function cellAt(x: number, y: number): { userId: string; weekday: number; box: Box } | undefined {
     if (!holds(boxes.get('list'), x, y)) return undefined;
