@@ -46,18 +46,26 @@ export function taskOf(
   assignment: Assignment,
   branch: Pick<TargetBranch, 'id' | 'timeZone'>,
   { date, time }: LocalDue,
-  own: Pick<StoredTask, 'id' | 'assigneeId' | 'createdAt'>,
+  { id, assigneeId, createdAt }: Pick<StoredTask, 'id' | 'assigneeId' | 'createdAt'>,
 ): IssuedTask {
   const { title, description, priority, referenceKeys, proofRequired, approvalRequired, createdBy } = assignment;
   return {
-    ...own,
-    ...{ title, description, priority, referenceKeys, proofRequired, approvalRequired, createdBy },
+    id,
+    title,
+    description,
+    priority,
+    referenceKeys,
+    proofRequired,
+    approvalRequired,
+    assigneeId,
+    createdBy,
+    createdAt,
     branchId: branch.id,
     assignmentId: assignment.id,
     date,
     countedOn: date,
     dueAt: instantAt(date, time, branch.timeZone),
-    steps: freshSteps(own.id, assignment.steps),
+    steps: freshSteps(id, assignment.steps),
   };
 }
 
@@ -72,9 +80,14 @@ export async function announceTasks(
   if (tasks.length === 0) return;
   const byId = indexById(branches);
   const dueFor = duesOf(assignment);
-  const detail = ({ branchId, date }: IssuedTask): string => {
-    const today = localDate(work.now, byId.get(branchId)?.timeZone ?? assignment.timeZone);
-    return describeDue({ due: { date, time: dueFor(branchId).time }, repeat: null }, today);
+  // Thousands of alerts share a handful of deadlines, and wording one is slow.
+  const worded = new Map<string, string>();
+  const detail = ({ branchId, date, dueAt }: IssuedTask): string => {
+    const timeZone = byId.get(branchId)?.timeZone ?? assignment.timeZone;
+    const due = { date, time: dueFor(branchId).time };
+    const words = worded.get(timeZone + dueAt) ?? describeDue({ due, repeat: null }, localDate(work.now, timeZone));
+    worded.set(timeZone + dueAt, words);
+    return words;
   };
   const news = { heading: 'New task', detail, from: assignment.createdBy, branches: byId, onceKey };
   const { unheard } = await tellBranches(work, tasks, news);

@@ -54,7 +54,9 @@ export async function tellPeople<Task extends ToldTask>(
   const heard = tellings.filter(({ userId }) => userId !== news.from);
   if (heard.length === 0) return;
   const groups = [...groupBy(heard, ({ userId, task }) => userId + (task.assignmentId ?? looseKey(task))).values()];
-  const firsts = groups.flatMap(([first, ...others]) => (first ? { ...first, count: others.length + 1 } : []));
+  const firsts = groups.flatMap((group) =>
+    group[0] ? { userId: group[0].userId, task: group[0].task, count: group.length } : [],
+  );
   const branches =
     news.branches ??
     (await branchNamesOf(
@@ -68,23 +70,22 @@ export async function tellPeople<Task extends ToldTask>(
 
   const alerts = firsts.map(({ userId, task, count }): Alert => {
     const branch = branches.get(task.branchId)?.name;
-    const common = { userId, title: `${news.heading}: ${task.title}`, onceKey: news.onceKey?.(task) };
-    if (count === 1)
-      return { ...common, body: `${branch} · ${news.detail(task)}`, targetType: 'task', targetId: task.id };
+    const alert = (subject: string, body: string, targetType: Alert['targetType'], targetId = ''): Alert => ({
+      userId,
+      title: `${news.heading}: ${subject}`,
+      body,
+      targetType,
+      targetId,
+      onceKey: news.onceKey?.(task),
+    });
+    if (count === 1) return alert(task.title, `${branch} · ${news.detail(task)}`, 'task', task.id);
     if (!task.assignmentId) {
-      const body = `“${task.title}” at ${branch}, and ${countOf(count - 1, 'other')}`;
-      return {
-        ...common,
-        title: `${news.heading}: ${countOf(count, 'task')}`,
-        body,
-        targetType: 'tasks',
-        targetId: '',
-      };
+      return alert(countOf(count, 'task'), `“${task.title}” at ${branch}, and ${countOf(count - 1, 'other')}`, 'tasks');
     }
     const body = `${countOf(count, 'branch', 'branches')} · ${news.detail(task)}`;
     return staff.has(userId)
-      ? { ...common, body, targetType: 'tasks', targetId: '' }
-      : { ...common, body, targetType: 'assignment', targetId: task.assignmentId };
+      ? alert(task.title, body, 'tasks')
+      : alert(task.title, body, 'assignment', task.assignmentId);
   });
   await notify(work, alerts);
 }

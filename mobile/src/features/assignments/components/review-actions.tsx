@@ -12,7 +12,7 @@ import { approveWork, verdictsIn } from '../reviews';
 import { SendBackSheet } from './send-back-sheet';
 
 interface ReviewButtonsProps {
-  task: Pick<StoredTask, 'id' | 'branchId' | 'title'>;
+  task: Pick<StoredTask, 'id' | 'branchId' | 'title' | 'dueAt'>;
   awaitsApproval: boolean;
   onReviewed?: () => void;
 }

@@ -1,4 +1,5 @@
 import { assignmentApi, sendBackSchema } from '@branchline/domain/assignments/api';
+import { instantAt, wallClock } from '@branchline/domain/core/time';
 import type { StoredTask } from '@branchline/domain/tasks/records';
 import type { ReactElement } from 'react';
 import type { InferType } from 'yup';
@@ -13,14 +14,18 @@ import { saveWrite } from '@/src/lib/queue/writes';
 import { DueFields, suggestedDue } from './due-fields';
 
 interface SendBackSheetProps {
-  task: Pick<StoredTask, 'id' | 'branchId' | 'title'>;
+  task: Pick<StoredTask, 'id' | 'branchId' | 'title' | 'dueAt'>;
   onClose: () => void;
   onSent?: () => void;
 }
 
 export function SendBackSheet({ task, onClose, onSent }: SendBackSheetProps): ReactElement {
   const { nameOf, zoneOf } = useBranches();
-  const due = suggestedDue(useNow(), zoneOf(task.branchId));
+  const timeZone = zoneOf(task.branchId);
+  const soon = suggestedDue(useNow(), timeZone);
+  const { date, time } = wallClock(task.dueAt, timeZone);
+  // Work that was handed in early keeps the time it had.
+  const due = task.dueAt > instantAt(soon.date, soon.time, timeZone) ? { date, time } : soon;
   const form = useDraftForm(sendBackSchema, { note: '', due }, `send-back.${task.id}`);
   async function save(body: InferType<typeof sendBackSchema>): Promise<void> {
     const label = `Send back: ${task.title}`;
