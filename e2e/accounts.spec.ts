@@ -58,3 +58,29 @@ test('a reset link, a changed password, and a link that survives signing in', as
   await button(second, 'Sign out').click();
   await expect(button(second, 'Sign in')).toBeVisible();
 });
+
+test('the demo is entered from sign-in, in a chosen role', async ({ open }) => {
+  test.slow();
+  const page = await open(null, '/people');
+  await button(page, 'Try the demo').click();
+  await snap(page, 'demo-roles');
+  await button(page, /^Branch manager/).click();
+  await expect(page.getByRole('searchbox', { name: 'Search people' })).toBeVisible({ timeout: 200_000 });
+  await snap(page, 'people-manager');
+  await button(page, 'Invite').click();
+  await expect(page.getByRole('radio')).toHaveText(['Staff']);
+});
+
+test('a screen that fails to draw offers a way back', async ({ page, server, franchise }) => {
+  await page.route('**/notifications', (route) =>
+    route.fulfill({ json: { items: [{ createdAt: 'never' }], unread: 0 } }),
+  );
+  await page.goto(`${server.url}/app/alerts`);
+  await field(page, 'Email').fill(franchise.hq.email);
+  await field(page, 'Password').fill(TEST_PASSWORD);
+  await button(page, 'Sign in').click();
+  await expect(shown(page, 'This screen stopped working')).toBeVisible();
+  await snap(page, 'crash');
+  await button(page, 'Restart the app').click();
+  await expect(shown(page, 'Add your first branch')).toBeVisible();
+});

@@ -12,7 +12,10 @@ async function passProvider(page: Page, email: string): Promise<void> {
   await page.getByRole('button', { name: 'Continue', exact: true }).click();
 }
 
-test('single sign-on brings in an invited person, and links an unproven account only by hand', async ({ open }) => {
+test('single sign-on brings in an invited person, and links an unproven account only by hand', async ({
+  open,
+  browser,
+}) => {
   const provider = await startIdentityProvider();
   const server = await startTestServer({ settings: provider.settings });
   try {
@@ -40,6 +43,8 @@ test('single sign-on brings in an invited person, and links an unproven account 
     await expect(shown(own, 'Single sign-on is linked')).toBeVisible();
     await expect(shown(await signOn(hq.email, '/alerts'), 'No alerts yet')).toBeVisible();
   } finally {
+    // A page that outlives its server complains.
+    await Promise.all(browser.contexts().map((context) => context.close()));
     await server.stop();
     provider.stop();
   }
