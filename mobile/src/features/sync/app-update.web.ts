@@ -6,21 +6,22 @@ import { create } from 'zustand';
 const INSTALL_DELAY_MS = 1500;
 
 const useUpdate = create<{ apply?: () => void }>(() => ({}));
-const activate = (worker: ServiceWorker): void => worker.postMessage({ type: 'SKIP_WAITING' });
+const offer = (worker: ServiceWorker): void =>
+  useUpdate.setState({ apply: () => worker.postMessage({ type: 'SKIP_WAITING' }) });
 
 /** The service worker lets the app reload offline. A new build waits, since open tabs still need the old one's files. */
 async function keepAppOnDevice(workers: ServiceWorkerContainer): Promise<void> {
   let controlled = workers.controller !== null;
   workers.addEventListener('controllerchange', () => (controlled ? location.reload() : (controlled = true)));
   const atStart = await workers.getRegistration('/app');
-  if (atStart?.waiting) return activate(atStart.waiting);
+  if (atStart?.waiting) offer(atStart.waiting);
   if (!atStart) await new Promise((done) => setTimeout(done, INSTALL_DELAY_MS));
 
   const registration = atStart ?? (await workers.register('/app/service-worker.js', { scope: '/app' }));
   function offerWhenInstalled(): void {
     const worker = registration.installing;
     worker?.addEventListener('statechange', () => {
-      if (worker.state === 'installed' && controlled) useUpdate.setState({ apply: () => activate(worker) });
+      if (worker.state === 'installed' && controlled) offer(worker);
     });
   }
   offerWhenInstalled();

@@ -8,6 +8,7 @@ export interface InputLine {
 }
 
 const STAMPS = ['at', 'editedAt'];
+const LEADING = ['title', 'name'];
 const IS_INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
 function wordsOf(field: string): string {
@@ -35,6 +36,7 @@ export function describeInput(body: unknown, timeZone: string, now: Instant): In
   const linesOf = (fields: object): InputLine[] =>
     Object.entries(fields)
       .filter(([field]) => !STAMPS.includes(field))
+      .sort(([a], [b]) => Number(LEADING.includes(b)) - Number(LEADING.includes(a)))
       .map(([field, value]) => ({ name: wordsOf(field), value: textOf(value) }))
       .filter(({ value }) => value !== '');
   return linesOf(body ?? {});

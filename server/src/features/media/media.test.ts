@@ -18,8 +18,11 @@ const server = await serverForThisFile();
 
 const fetchFile = async (person: Person, path: string): Promise<Buffer> =>
   Buffer.from(await (await person.send('GET', `/media/${path}`)).arrayBuffer());
-const statusFor = async (person: Person, key: string): Promise<number> =>
-  (await person.send('GET', `/media/${key}`)).status;
+async function statusFor(person: Person, key: string): Promise<number> {
+  const response = await person.send('GET', `/media/${key}`);
+  await response.arrayBuffer();
+  return response.status;
+}
 const attach = (franchise: Franchise, person: Person, keys: string[], audience: Audience, kind?: MediaKind) =>
   franchise.inDatabase((work) => attachMedia({ ...work, actor: person.session.user as Actor }, keys, audience, kind));
 const plain = (width: number, height: number) => sharp({ create: { width, height, channels: 3, background: 'white' } });
