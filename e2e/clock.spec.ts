@@ -12,6 +12,8 @@ test('Check 8: clocking in again, by a double tap or from a second device, says 
   const [phone, tablet] = [await open(ada, '/clock'), await open(ada, '/clock', { screen: 'small' })];
   await expect(button(tablet, 'Clock in')).toBeVisible();
   await snap(tablet, 'clock-out');
+  // Going offline while the browser still fetches the service worker makes it log an error.
+  await tablet.evaluate(() => navigator.serviceWorker.ready.then(() => null));
   await tablet.context().setOffline(true);
 
   await button(phone, 'Clock in').dblclick();

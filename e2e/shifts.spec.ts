@@ -52,6 +52,8 @@ test('a manager drags shifts with a mouse, also offline, then copies the week an
   await dragByMouse(page, button(page, 'Add a 09:00–17:00 shift'), cell(page, 'Ada Yılmaz', 'Tue'));
   await expect.poll(() => datesOf(rota)).toEqual(['2026-06-02']);
 
+  // Going offline while the browser still fetches the service worker makes it log an error.
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => null));
   await page.context().setOffline(true);
   const tuesday = button(page, 'Ada Yılmaz, Tue 2 Jun, 09:00–17:00');
   await dragByMouse(page, tuesday, cell(page, 'Ada Yılmaz', 'Fri'));

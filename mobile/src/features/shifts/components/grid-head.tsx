@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   pastNames: { paddingLeft: NAME_WIDTH },
   day: { flex: 1, paddingVertical: 2, borderRadius: corner.small },
   marked: { backgroundColor: color.accent },
-  tray: { alignSelf: 'center', width: '100%', maxWidth: 480, paddingVertical: space.xs },
+  tray: { alignSelf: 'center', width: '100%', maxWidth: 480, paddingTop: space.sm, paddingBottom: space.xs },
   time: {
     flexDirection: 'row',
     alignItems: 'center',

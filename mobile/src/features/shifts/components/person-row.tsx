@@ -38,8 +38,8 @@ function Day({ person, day, wide, drag, actions }: PersonRowProps & { day: DayCe
     <View style={styles.day}>
       {carriedUntil ? (
         <View style={[styles.shift, styles.tail]}>
-          <Words variant="caption" tone="accent" {...CELL_TEXT}>
-            {wide ? 'until ' : ''}
+          <Words variant="caption" tone="accent" numberOfLines={1} {...CELL_TEXT}>
+            {wide ? 'until ' : '–'}
             {carriedUntil}
           </Words>
         </View>

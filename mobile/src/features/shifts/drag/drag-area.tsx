@@ -35,9 +35,12 @@ export function DragArea({ drag, children }: { drag: ShiftDrag; children: ReactN
   const area = usePlace(drag, 'area');
   useEffect(() => (area.current ? holdScrolling(area.current, drag.isHeld) : undefined), [area, drag]);
   return (
-    <View ref={area} style={styles.area} {...drag.areaProps}>
-      {children}
-      <InFlight drag={drag} />
+    // The browser's responder system never offers a moving mouse to its outermost responder, so the area gets a parent.
+    <View style={styles.area} onStartShouldSetResponder={() => false}>
+      <View ref={area} style={styles.area} {...drag.areaProps}>
+        {children}
+        <InFlight drag={drag} />
+      </View>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line, Rect, Text } from 'react-native-svg';
 import { Column, Row } from '@/components/ui/flex';
 import { Words } from '@/components/ui/words';
-import { color, font, tint } from '@/src/lib/theme';
+import { color, font } from '@/src/lib/theme';
 
 const [HEIGHT, TOP, FLOOR, AXIS] = [150, 8, 130, 40];
 const TICK = { fontFamily: font.regular, fontSize: 11, fill: color.inkSoft };
@@ -60,7 +60,7 @@ export function HourBars({ hours, usual, label }: HourBarsProps): ReactElement {
         {width > AXIS ? (
           <Svg width={width} height={HEIGHT} style={styles.drawing}>
             {touched === null ? null : (
-              <Rect x={xOf(touched)} y={TOP} width={slot} height={FLOOR - TOP} fill={tint.accent.edge} />
+              <Rect x={xOf(touched)} y={TOP} width={slot} height={FLOOR - TOP} fill={color.sunken} />
             )}
             {[0, top / 2, top].flatMap((value) => [
               <Line key={`line ${value}`} x1={AXIS} x2={width} y1={yOf(value)} y2={yOf(value)} stroke={color.line} />,
