@@ -170,3 +170,10 @@ test('extending, adding branches and reminding reach only those they concern', a
   ]);
   expect(await alertsOf(manager, 'Reminder')).toEqual([expect.stringContaining('| Moda ·')]);
 });
+
+test('of two people claiming at once, one gets the task', async () => {
+  const { assign, taskAt, manager, staff, kadikoy } = await smallChain(server);
+  const params = await taskAt(await assign(), kadikoy);
+  const claims = await Promise.allSettled([manager, staff].map((person) => person.call(taskApi.claim, { params })));
+  expect(claims.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+});
