@@ -26,6 +26,7 @@ export async function weekTimes({ db, actor, now }: MemberWork, branch: Place, d
       select * from clock_events where user_id = worked.user_id and at between
         coalesce((select max(at) from clock_events where user_id = worked.user_id and at < first_at), first_at) and
         coalesce((select min(at) from clock_events where user_id = worked.user_id and at > last_at), last_at)
+      offset 0 -- Keeps this one index range for each person, with its bounds worked out once.
     ) as events
     order by at, turn`.execute(db);
   return stintsOf(rows, now).filter(
