@@ -11,17 +11,15 @@ export interface Alert extends Pick<NotificationRecord, 'userId' | 'title' | 'bo
 
 /** Saves alerts with the transaction, in one statement, and sends them live once it has committed. */
 export async function notify(work: OrgWork, alerts: readonly Alert[]): Promise<void> {
-  const rows = alerts.map(({ onceKey = null, ...alert }) => ({
-    record: { ...alert, id: randomUUID(), createdAt: work.now, read: false },
-    onceKey,
+  // Plain literals, since spreading costs more than the insert when there are thousands.
+  const rows = alerts.map(({ userId, title, body, targetType, targetId, onceKey = null }) => ({
+    id: randomUUID(), userId, title, body, targetType, targetId, onceKey, createdAt: work.now,
   }));
-  const saved = await insertMany<'notifications', { id: string }>(
-    work.db,
-    'notifications',
-    rows.map(({ record, onceKey }) => ({ ...record, onceKey })),
-    sql`on conflict do nothing returning id`,
-  );
-  const savedIds = new Set(saved.map((row) => row.id));
-  const records = rows.map((row) => row.record).filter((record) => savedIds.has(record.id));
+  const mayRepeat = rows.some((row) => row.onceKey !== null);
+  const ending = mayRepeat ? sql`on conflict do nothing returning id` : undefined;
+  const saved = new Set((await insertMany<'notifications', { id: string }>(work.db, 'notifications', rows, ending)).map((row) => row.id));
+  const records = rows
+    .filter((row) => !mayRepeat || saved.has(row.id))
+    .map(({ id, userId, title, body, targetType, targetId, createdAt }) => ({ id, userId, title, body, targetType, targetId, createdAt, read: false }));
   if (records.length > 0) work.deliver({ kind: 'notifications', records });
 }
