@@ -12,6 +12,8 @@ import { createLive } from './platform/live';
 import type { Services } from './platform/services';
 import { loadTokens } from './platform/tokens';
 
+const LONGEST_GOODBYE_MS = 10_000;
+
 export interface ServerOptions {
   database?: DatabasePlace;
   now?: () => Instant;
@@ -58,7 +60,12 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
   // Requests under way finish first; jobs and the database outlast them.
   app.addHook('preClose', live.close);
   async function stop(): Promise<void> {
+    // A connection that finishes its request after closing began would otherwise idle until its keep-alive ends.
+    const reaper = setInterval(() => app.server.closeIdleConnections(), 100);
+    const deadline = setTimeout(() => app.server.closeAllConnections(), LONGEST_GOODBYE_MS);
     await app.close();
+    clearInterval(reaper);
+    clearTimeout(deadline);
     await jobs.stop();
     await database.close();
   }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, rmdir } from 'node:fs/promises';
 import { Duplex } from 'node:stream';
 import { Worker } from 'node:worker_threads';
 import lockfile from 'proper-lockfile';
@@ -57,9 +57,7 @@ export interface EmbeddedEngine {
   stop: () => Promise<void>;
 }
 
-/** Starts the embedded database on a folder, or in memory for `null`. */
-export async function startEmbeddedEngine(folder: string | null): Promise<EmbeddedEngine> {
-  const unlock = folder ? await lockFolder(folder) : undefined;
+async function startWorker(folder: string | null): Promise<EmbeddedEngine> {
   const worker = new Worker(builtPath('workers/embedded-database.js'), { workerData: { folder } });
   await once(worker, 'message');
   return {
@@ -67,7 +65,25 @@ export async function startEmbeddedEngine(folder: string | null): Promise<Embedd
     async stop() {
       worker.postMessage('close');
       await once(worker, 'exit');
-      await unlock?.();
     },
   };
+}
+
+/** Made aside, so that a killed first start leaves no half database, and in its own worker, which frees 450 MB. */
+async function createDatabase(folder: string): Promise<void> {
+  const draft = `${folder}.new`;
+  await rm(draft, { recursive: true, force: true });
+  await mkdir(draft, { mode: 0o700 });
+  await (await startWorker(draft)).stop();
+  await rmdir(folder);
+  await rename(draft, folder);
+}
+
+/** Starts the embedded database on a folder, or in memory for `null`. */
+export async function startEmbeddedEngine(folder: string | null): Promise<EmbeddedEngine> {
+  if (!folder) return startWorker(null);
+  const unlock = await lockFolder(folder);
+  if ((await readdir(folder)).length === 0) await createDatabase(folder);
+  const { openSocket, stop } = await startWorker(folder);
+  return { openSocket, stop: () => stop().then(unlock) };
 }
