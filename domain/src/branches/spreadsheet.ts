@@ -91,7 +91,7 @@ const tidy = (cell: string): string =>
   cell
     .normalize('NFC')
     .replace(/[\u200B\uFEFF]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(/^'(?=[=+\-@])/, '');
 

@@ -5,7 +5,7 @@ import type { BoardRow } from '@branchline/domain/status/records';
 import { useEffect } from 'react';
 import { callApi } from '@/src/lib/api/http';
 import { onLive } from '@/src/lib/api/live-socket';
-import { queryClient } from '@/src/lib/api/query-client';
+import { markStale, queryClient } from '@/src/lib/api/query-client';
 import { useRead, type Answer, type Read } from '@/src/lib/api/use-read';
 import { nextStamp } from '@/src/lib/queue/queued-write';
 import { overlayBoard } from './row-writes';
@@ -44,11 +44,11 @@ async function followChange({ topics, branchIds }: ChangeEvent): Promise<void> {
   while (waiting) {
     const ids = waiting;
     waiting = undefined;
-    const state = queryClient.getQueryState(BOARD.queryKey);
-    const onShow = queryClient.getQueryCache().find(BOARD)?.isActive();
-    const byRow = ids !== 'all' && ids.size <= MOST_ROWS_BY_ID && onShow && state?.data;
+    const board = queryClient.getQueryCache().find(BOARD);
+    const onShow = board?.isActive();
+    const byRow = ids !== 'all' && ids.size <= MOST_ROWS_BY_ID && onShow && board?.state.data;
     // Out of sight, the board is only marked stale, and is fetched when it shows again.
-    const refreshAll = (): Promise<void> => queryClient.invalidateQueries(BOARD);
+    const refreshAll = (): Promise<void> => markStale((query) => query === board);
     await (byRow ? refreshRows(ids).catch(refreshAll) : refreshAll());
     if (onShow) await new Promise((done) => setTimeout(done, PAUSE_MS[byRow ? 'rows' : 'all']));
   }

@@ -9,7 +9,7 @@ import { recordChanges, type Occasion, type StatusChange } from './changes';
 import { gatherEvidence } from './evidence';
 
 /** Branches of a chain mostly share their hours, so each distinct schedule is worked out once. */
-function standingsAt(now: Instant): (branch: StatusInputs) => Standing {
+export function standingsAt(now: Instant): (branch: StatusInputs) => Standing {
   const known = new Map<string, Standing>();
   return (branch) => {
     const key = JSON.stringify([
