@@ -1,16 +1,19 @@
 import { issueApi } from '@branchline/domain/issues/api';
 import { testPhoto } from '#testing/media';
+import { goOffline } from './support/go-offline';
 import { button, expect, expectAccessible, field, shown, snap, test } from './support/journey';
 
-test('an issue is logged with a photo, edited, started and resolved offline, and syncs once', async ({ open, franchise }) => {
+test('an issue is logged with a photo, edited, started and resolved offline, and syncs once', async ({
+  open,
+  franchise,
+}) => {
   const branch = await franchise.addBranch();
   const manager = await franchise.addPerson('manager', [branch], 'Mina Aydın');
   const body = { branchId: branch.id, title: 'Door sticks', category: 'Premises', severity: 1 };
   await franchise.hq.call(issueApi.create, { body });
   const page = await open(manager, '/issues');
   await expect(shown(page, 'Door sticks')).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  await page.context().setOffline(true);
+  await goOffline(page);
 
   await button(page, 'Log issue').click();
   await field(page, 'Title').fill('Freezer is warm');
@@ -43,10 +46,14 @@ test('an issue is logged with a photo, edited, started and resolved offline, and
 
   await page.context().setOffline(false);
   const desk = await open(franchise.hq, '/issues', { screen: 'desktop' });
-  await desk.getByRole('tab', { name: 'Resolved' }).click();
+  await desk.getByRole('tab', { name: 'Resolved', exact: true }).click();
   await expect(shown(desk, 'Freezer is warm')).toBeVisible();
   expect((await manager.call(issueApi.list, { query: { severity: 3 } })).items).toMatchObject([
-    { description: expect.stringContaining('back freezer'), photoKeys: [expect.any(String)], moves: [{ to: 'in_progress' }, { to: 'resolved' }] },
+    {
+      description: expect.stringContaining('back freezer'),
+      photoKeys: [expect.any(String)],
+      moves: [{ to: 'in_progress' }, { to: 'resolved' }],
+    },
   ]);
   await button(desk, 'Filter issues').click();
   await desk.getByRole('radio', { name: 'Minor' }).click();

@@ -1,5 +1,6 @@
 import { addDays, localDate, mondayOf } from '@branchline/domain/core/time';
 import { planApi } from '@branchline/domain/plans/api';
+import { goOffline } from './support/go-offline';
 import { button, expect, expectAccessible, field, shown, snap, test } from './support/journey';
 
 test('Check 2: a Monday schedule with two tasks fills Monday’s plan, once', async ({ open, franchise, server }) => {
@@ -44,12 +45,16 @@ test('Check 2: a Monday schedule with two tasks fills Monday’s plan, once', as
   await expect(staff.getByText('Pending')).toHaveCount(2);
 });
 
-test('a task added to the plan offline is opened and ticked offline, and then syncs', async ({ open, franchise, server }) => {
+test('a task added to the plan offline is opened and ticked offline, and then syncs', async ({
+  open,
+  franchise,
+  server,
+}) => {
   const branch = await franchise.addBranch();
   const date = addDays(localDate(server.services.now(), branch.timeZone), 2);
   const page = await open(await franchise.addPerson('manager', [branch]), `/plan?date=${date}`, { screen: 'small' });
   await expect(shown(page, 'Nothing planned')).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await button(page, 'Add to the plan').click();
   await field(page, 'Title').fill('Defrost the freezer');
   await field(page, 'Steps').fill('Empty it\nWipe it');

@@ -3,6 +3,7 @@ import { planApi } from '@branchline/domain/plans/api';
 import { taskApi, type NewTask } from '@branchline/domain/tasks/api';
 import type { Franchise } from '#testing/franchise';
 import { testPhoto } from '#testing/media';
+import { goOffline } from './support/go-offline';
 import { button, expect, expectAccessible, field, shown, snap, test } from './support/journey';
 
 const fromNow = (milliseconds: number): string => addTime(new Date().toISOString(), milliseconds);
@@ -13,7 +14,8 @@ async function shop({ addBranch, addPerson, hq }: Franchise) {
     manager: await addPerson('manager', [branch], 'Mina Aydın'),
     ada: await addPerson('staff', [branch], 'Ada Yılmaz'),
     ben: await addPerson('staff', [branch], 'Ben Demir'),
-    give: (fields: Partial<NewTask>) => hq.call(taskApi.create, { body: { branchId: branch.id, dueAt: fromNow(HOUR), ...fields } }),
+    give: (fields: Partial<NewTask>) =>
+      hq.call(taskApi.create, { body: { branchId: branch.id, dueAt: fromNow(HOUR), ...fields } }),
   };
 }
 
@@ -28,14 +30,23 @@ test('Check 3: one tick starts a task, and three finish it and the plan', async 
   await page.getByRole('checkbox', { name: 'Door' }).click();
   await expect(shown(page, /^Done$/)).toBeVisible();
   await expect(shown(page, '100%')).toBeVisible();
-  await expect.poll(() => ada.call(planApi.read, { params: { id: task.branchId, date: task.date } })).toMatchObject({ percent: 100 });
+  await expect
+    .poll(() => ada.call(planApi.read, { params: { id: task.branchId, date: task.date } }))
+    .toMatchObject({ percent: 100 });
 });
 
 test('staff take, tick, prove and comment offline, and the sender then approves', async ({ open, franchise }) => {
   const { ada, ben, give } = await shop(franchise);
   const steps = ['Take down the old posters', 'Put up the new ones'];
   const description = 'Both windows, at eye height.';
-  const posters = await give({ title: 'Put up the summer posters', description, steps, proofRequired: true, approvalRequired: true, priority: 'high' });
+  const posters = await give({
+    title: 'Put up the summer posters',
+    description,
+    steps,
+    proofRequired: true,
+    approvalRequired: true,
+    priority: 'high',
+  });
   await give({ title: 'Return the old menus', dueAt: fromNow(-3 * HOUR), assigneeId: ada.id });
   await give({ title: 'Count the aprons', dueAt: fromNow(3 * DAY), assigneeId: ben.id });
   const page = await open(ada, '/tasks');
@@ -46,7 +57,7 @@ test('staff take, tick, prove and comment offline, and the sender then approves'
   await snap(page, 'tasks');
   await expectAccessible(page);
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await shown(page, 'Put up the summer posters').click();
   await expect(button(page, 'Take it')).toBeVisible();
   await snap(page, 'task');
@@ -76,7 +87,16 @@ test('staff take, tick, prove and comment offline, and the sender then approves'
   await button(desk, 'Approve').click();
   await expect(shown(page, /^Approved$/)).toBeVisible();
   const { history } = await ada.call(taskApi.read, { params: posters });
-  expect(history.map(({ kind }) => kind)).toEqual(['seen', 'claimed', 'ticked', 'ticked', 'comment', 'proof_added', 'done', 'approved']);
+  expect(history.map(({ kind }) => kind)).toEqual([
+    'seen',
+    'claimed',
+    'ticked',
+    'ticked',
+    'comment',
+    'proof_added',
+    'done',
+    'approved',
+  ]);
 });
 
 test('a manager hands a task over, and hears why it cannot be done', async ({ open, franchise }) => {

@@ -48,7 +48,12 @@ test('a task that needs proof finishes with its photo, and then awaits approval'
 
 test('work finished before an edit stays finished, and part of it does not count as all', () => {
   const sent = newTask({ steps: ['A', 'B'] });
-  const edited = { ...sent, steps: revisedSteps(sent, ['C'], at('10:00')), proofRequired: true, proofAskedAt: at('10:00') };
+  const edited = {
+    ...sent,
+    steps: revisedSteps(sent, ['C'], at('10:00')),
+    proofRequired: true,
+    proofAskedAt: at('10:00'),
+  };
   const half = tick(edited, 1, '09:00');
   expect(half.doneAt).toBeNull();
   expect(tick(half, 2, '09:10').doneAt).toBe(at('09:10'));
@@ -69,7 +74,12 @@ test('assigned work stays listed until it is done, and scheduled work until its 
 
 test('plan progress leaves out cancelled and excused tasks, unless they were done', () => {
   const [open, time] = [newTask(), at('07:00')];
-  const tasks = [open, { ...open, cancelledAt: time }, { ...open, excusedAt: time }, { ...open, cancelledAt: time, doneAt: time }];
+  const tasks = [
+    open,
+    { ...open, cancelledAt: time },
+    { ...open, excusedAt: time },
+    { ...open, cancelledAt: time, doneAt: time },
+  ];
   expect(planProgress(tasks)).toEqual({ done: 1, total: 2, percent: 50 });
   expect(planProgress([]).percent).toBeNull();
 });

@@ -10,11 +10,27 @@ let order = 0;
 function queued({ method, path }: Endpoint, input: AnyInput): QueuedWrite {
   order += 1;
   const madeAt = new Date(order * 1000).toISOString();
-  return { key: `${order}`, order, method, path, input, madeAt, topics: [], label: '', recordId: 'task', photoKeys: [], state: 'waiting' };
+  return {
+    key: `${order}`,
+    order,
+    method,
+    path,
+    input,
+    madeAt,
+    topics: [],
+    label: '',
+    recordId: 'task',
+    photoKeys: [],
+    state: 'waiting',
+  };
 }
 const STEPS = ['A', 'B', 'C'];
-const create = queued(taskApi.create, { body: { id: 'task', branchId: 'branch', dueAt: '2099-01-01T00:00:00.000Z', steps: STEPS } });
-const ticks = freshSteps('task', STEPS).map(({ id }) => queued(taskApi.tick, { params: { id: 'task', stepId: id }, body: { done: true } }));
+const create = queued(taskApi.create, {
+  body: { id: 'task', branchId: 'branch', dueAt: '2099-01-01T00:00:00.000Z', steps: STEPS },
+});
+const ticks = freshSteps('task', STEPS).map(({ id }) =>
+  queued(taskApi.tick, { params: { id: 'task', stepId: id }, body: { done: true } }),
+);
 const shown = (known: PlanTask[], writes: QueuedWrite[]) =>
   withTaskWrites(known, writes, { userId: 'ada', zoneOf: () => 'UTC' }, () => true);
 

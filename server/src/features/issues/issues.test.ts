@@ -12,7 +12,10 @@ const server = await serverForThisFile();
 async function kitchen() {
   const franchise = await newFranchise(server);
   const branch = await franchise.addBranch();
-  const [manager, staff] = [await franchise.addPerson('manager', [branch]), await franchise.addPerson('staff', [branch])];
+  const [manager, staff] = [
+    await franchise.addPerson('manager', [branch]),
+    await franchise.addPerson('staff', [branch]),
+  ];
   const usual = { branchId: branch.id, title: 'Freezer', category: 'Equipment', severity: 1 };
   return {
     ...franchise,
@@ -20,7 +23,8 @@ async function kitchen() {
     staff,
     log: (fields: Partial<IssueInput & { id: string; at: string }> = {}, by = staff) =>
       by.call(issueApi.create, { body: { ...usual, ...fields } }),
-    move: (params: Issue, to: IssueState, at?: string, by = manager) => by.call(issueApi.move, { params, body: { to, at } }),
+    move: (params: Issue, to: IssueState, at?: string, by = manager) =>
+      by.call(issueApi.move, { params, body: { to, at } }),
   };
 }
 
@@ -37,7 +41,9 @@ test('an issue records who moved it and when, and never moves back from resolved
     moves: [{ to: 'in_progress', by: manager.id, at: '2026-06-01T08:00:00.000Z' }, { to: 'resolved' }],
   });
   await expect(move(issue, 'in_progress')).rejects.toMatchObject({ status: 409 });
-  await expect(manager.call(issueApi.edit, { params: issue, body: { state: 'open' } })).rejects.toMatchObject({ status: 409 });
+  await expect(manager.call(issueApi.edit, { params: issue, body: { state: 'open' } })).rejects.toMatchObject({
+    status: 409,
+  });
 });
 
 test('a critical issue tells the manager and HQ once, also when it becomes critical later', async () => {
@@ -62,7 +68,8 @@ test('lists filter and search, and an issue and its photos keep to its branch', 
   await move(await log({ title: 'Fixed' }), 'resolved');
   await log({ title: 'Elsewhere', branchId: other.id }, outsider);
 
-  const titles = async (query: IssueFilter, by = hq) => (await by.call(issueApi.list, { query })).items.map(({ title }) => title);
+  const titles = async (query: IssueFilter, by = hq) =>
+    (await by.call(issueApi.list, { query })).items.map(({ title }) => title);
   expect(await titles({ unresolved: true }, staff)).toEqual(['Freezer']);
   expect(await titles({ state: 'resolved' })).toEqual(['Fixed']);
   expect(await titles({ severity: 2, category: 'Equipment' })).toEqual(['Freezer']);

@@ -22,13 +22,17 @@ async function chain(now: string, timeZone = 'UTC') {
   return {
     ...franchise,
     branch,
-    schedule: (fields: Partial<TemplateInput> = {}, by = hq) => by.call(templateApi.create, { body: { ...body, ...fields } }),
+    schedule: (fields: Partial<TemplateInput> = {}, by = hq) =>
+      by.call(templateApi.create, { body: { ...body, ...fields } }),
     plan: (date: string, { id } = branch) => hq.call(planApi.read, { params: { id, date } }),
     /** The dates of the branch's tasks. Unlike opening a plan, listing generates nothing. */
-    dates: async ({ id } = branch) => (await hq.call(taskApi.list, { query: { branchId: id } })).items.map(({ date }) => date),
+    dates: async ({ id } = branch) =>
+      (await hq.call(taskApi.list, { query: { branchId: id } })).items.map(({ date }) => date),
     close: (fields: Partial<Pick<Branch, 'closures' | 'handSet' | 'hours'>>) =>
       inDatabase(async (work) => {
-        const values = Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, value && JSON.stringify(value)]));
+        const values = Object.fromEntries(
+          Object.entries(fields).map(([name, value]) => [name, value && JSON.stringify(value)]),
+        );
         await work.db.updateTable('branches').set(values).where('id', '=', branch.id).execute();
         await work.announce('branchesChanged', { branchIds: [branch.id] });
       }),
@@ -51,7 +55,8 @@ test('a plan lists its tasks in order, once, however many open or generate it to
       { title: 'Close up', state: 'pending', dueAt: '2026-06-02T01:00:00.000Z', date: MONDAY },
     ],
   });
-  for (const date of [TUESDAY, '2026-05-25', '2027-06-07']) expect(await plan(date)).toMatchObject({ tasks: [], percent: null });
+  for (const date of [TUESDAY, '2026-05-25', '2027-06-07'])
+    expect(await plan(date)).toMatchObject({ tasks: [], percent: null });
 });
 
 test.each([
@@ -146,7 +151,10 @@ test('a day that is shut gets no tasks, and closing excuses the unstarted ones t
   await hq.call(taskApi.tick, { params: { id: first!.id, stepId: first!.steps[0]!.id }, body: { done: true } });
 
   const by = { note: '', by: hq.id, at: '2026-06-01T06:00:00.000Z', until: '2026-06-01T12:00:00.000Z' };
-  await close({ handSet: { status: 'closed', ...by }, closures: [{ id: randomUUID(), from: TUESDAY, to: '2026-06-03', note: '' }] });
+  await close({
+    handSet: { status: 'closed', ...by },
+    closures: [{ id: randomUUID(), from: TUESDAY, to: '2026-06-03', note: '' }],
+  });
   expect(await excused(MONDAY)).toEqual([false, true, false]);
   expect(await plan(TUESDAY)).toMatchObject({ closed: true, percent: null });
   expect(await excused('2026-06-03')).toEqual([]);
@@ -169,9 +177,18 @@ test('a manager schedules only within their branches, and sees no other branch i
   expect(await schedule({}, manager)).toMatchObject({ branchIds: [branch.id], editable: true });
 
   const [shared, foreign] = [await schedule(both), await schedule({ ...both, branchIds: [other.id] })];
-  expect(await manager.call(templateApi.read, { params: shared })).toMatchObject({ branchIds: [branch.id], editable: false });
-  await expect(manager.call(templateApi.edit, { params: shared, body: { name: 'Mine' } })).rejects.toMatchObject({ status: 403 });
+  expect(await manager.call(templateApi.read, { params: shared })).toMatchObject({
+    branchIds: [branch.id],
+    editable: false,
+  });
+  await expect(manager.call(templateApi.edit, { params: shared, body: { name: 'Mine' } })).rejects.toMatchObject({
+    status: 403,
+  });
   await expect(manager.call(templateApi.read, { params: foreign })).rejects.toMatchObject({ status: 403 });
-  await expect(manager.call(planApi.read, { params: { id: other.id, date: MONDAY } })).rejects.toMatchObject({ status: 403 });
-  expect([(await manager.call(templateApi.list)).items.length, (await hq.call(templateApi.list)).items.length]).toEqual([2, 3]);
+  await expect(manager.call(planApi.read, { params: { id: other.id, date: MONDAY } })).rejects.toMatchObject({
+    status: 403,
+  });
+  expect([(await manager.call(templateApi.list)).items.length, (await hq.call(templateApi.list)).items.length]).toEqual(
+    [2, 3],
+  );
 });

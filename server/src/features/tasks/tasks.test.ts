@@ -16,7 +16,10 @@ async function shop() {
   const franchise = await newFranchise(server);
   const branch = await franchise.addBranch();
   const manager = await franchise.addPerson('manager', [branch], 'Mina');
-  const [ada, ben] = [await franchise.addPerson('staff', [branch], 'Ada'), await franchise.addPerson('staff', [branch], 'Ben')];
+  const [ada, ben] = [
+    await franchise.addPerson('staff', [branch], 'Ada'),
+    await franchise.addPerson('staff', [branch], 'Ben'),
+  ];
   const give = (fields: Partial<NewTask> = {}, from = franchise.hq) =>
     from.call(taskApi.create, { body: { branchId: branch.id, dueAt: at('12:00'), title: 'Posters', ...fields } });
   return { ...franchise, branch, manager, ada, ben, give, heard: (person: Person) => alertTitles(franchise, person) };
@@ -26,16 +29,34 @@ const tick = (person: Person, task: PlanTask, index: number, editedAt?: string, 
 
 test('a task takes its date from the branch and its title from the description, and is announced once', async () => {
   const { give, ada, manager, heard } = await shop();
-  const fields = { id: randomUUID(), title: undefined, description: 'Clean the oven\nAll of it', assigneeId: ada.id, steps: ['A'] };
+  const fields = {
+    id: randomUUID(),
+    title: undefined,
+    description: 'Clean the oven\nAll of it',
+    assigneeId: ada.id,
+    steps: ['A'],
+  };
   const [task] = await Promise.all([1, 2].map(() => give({ ...fields, dueAt: at('21:30') })));
-  expect(task).toMatchObject({ title: 'Clean the oven', date: '2026-06-02', state: 'pending', steps: freshSteps(fields.id, ['A']) });
+  expect(task).toMatchObject({
+    title: 'Clean the oven',
+    date: '2026-06-02',
+    state: 'pending',
+    steps: freshSteps(fields.id, ['A']),
+  });
   expect(await heard(ada)).toEqual(['New task: Clean the oven']);
   expect(await heard(manager)).toEqual([]);
 });
 
 test('a task for anyone reaches the manager and those on shift, or else its sender hears that nobody was told', async () => {
   const { give, ada, ben, manager, hq, branch, addBranch, inDatabase, heard } = await shop();
-  const shift = { id: randomUUID(), branchId: branch.id, userId: ada.id, start: at('08:00'), end: at('16:00'), date: '2026-06-01' };
+  const shift = {
+    id: randomUUID(),
+    branchId: branch.id,
+    userId: ada.id,
+    start: at('08:00'),
+    end: at('16:00'),
+    date: '2026-06-01',
+  };
   await inDatabase(({ db }) => db.insertInto('shifts').values(shift).execute());
   await give();
   await give({ branchId: (await addBranch({ name: 'Empty' })).id });
@@ -58,7 +79,9 @@ test('two people tick different steps offline, both ticks survive, and done neve
 
   expect(await tick(ada, task, 2, at('10:30'))).toMatchObject({ state: 'done', doneAt: at('11:00'), doneBy: ben.id });
   await expect(tick(ada, task, 0, undefined, false)).rejects.toMatchObject({ status: 409 });
-  await expect(manager.call(taskApi.edit, { params: task, body: { state: 'pending' } })).rejects.toMatchObject({ status: 409 });
+  await expect(manager.call(taskApi.edit, { params: task, body: { state: 'pending' } })).rejects.toMatchObject({
+    status: 409,
+  });
   expect(await ada.call(taskApi.complete, { params: task })).toMatchObject({ doneAt: at('11:00') });
 });
 
@@ -88,9 +111,15 @@ test('proof, a block, comments and the finish make the history, and reach the se
     await ada.call(taskApi.comment, { params, body: comment });
   }
   await expect(ada.call(taskApi.complete, { params })).rejects.toMatchObject({ status: 409, code: 'proof_needed' });
-  await expect(ada.call(taskApi.prove, { params, body: { add: [randomUUID()] } })).rejects.toMatchObject({ status: 400 });
+  await expect(ada.call(taskApi.prove, { params, body: { add: [randomUUID()] } })).rejects.toMatchObject({
+    status: 400,
+  });
   await ada.call(taskApi.prove, { params, body: { add: [photo] } });
-  expect(await ada.call(taskApi.complete, { params })).toMatchObject({ state: 'done', approval: 'pending', blockedReason: null });
+  expect(await ada.call(taskApi.complete, { params })).toMatchObject({
+    state: 'done',
+    approval: 'pending',
+    blockedReason: null,
+  });
 
   const { history } = await hq.call(taskApi.read, { params });
   expect(history.map(({ kind }) => kind)).toEqual(['seen', 'blocked', 'comment', 'proof_added', 'done']);
@@ -106,9 +135,14 @@ test('edits merge field by field, and a completion that crosses a cancel is kept
   await hq.call(taskApi.edit, { params, body: { title: 'Later', editedAt: at('10:30') } });
   const body = { title: 'Earlier', dueAt: at('12:00', '03'), editedAt: at('10:00') };
   expect(await manager.call(taskApi.edit, { params, body })).toMatchObject({ title: 'Later', date: '2026-06-03' });
-  await expect(manager.call(taskApi.edit, { params, body: { cancelled: true } })).rejects.toMatchObject({ status: 403 });
+  await expect(manager.call(taskApi.edit, { params, body: { cancelled: true } })).rejects.toMatchObject({
+    status: 403,
+  });
   await hq.call(taskApi.edit, { params, body: { cancelled: true } });
-  expect(await ada.call(taskApi.complete, { params, body: { at: at('10:45') } })).toMatchObject({ state: 'done', counted: true });
+  expect(await ada.call(taskApi.complete, { params, body: { at: at('10:45') } })).toMatchObject({
+    state: 'done',
+    counted: true,
+  });
 });
 
 test('unfinished work stays in the branch’s list on later days, and lists filter, search and page', async () => {
@@ -123,7 +157,9 @@ test('unfinished work stays in the branch’s list on later days, and lists filt
   expect(await titles({ view: 'overdue' })).toEqual(['100% late']);
   expect(await titles({ q: '%' })).toEqual(['100% late']);
   expect(await titles({ q: 'KADIKOY', state: 'done' })).toEqual(['Finished']);
-  expect(await titles({ cursor: (await hq.call(taskApi.list, { query: { limit: 2 } })).nextCursor })).toEqual(['Next week']);
+  expect(await titles({ cursor: (await hq.call(taskApi.list, { query: { limit: 2 } })).nextCursor })).toEqual([
+    'Next week',
+  ]);
 
   await ada.call(taskApi.complete, { params: late });
   expect((await agenda()).tasks[0]).toMatchObject({ id: late.id, state: 'done' });
@@ -134,7 +170,10 @@ test('someone who leaves has their open tasks released, and keeps those they fin
   const [open, done] = [await give({ assigneeId: ada.id }), await give({ assigneeId: ada.id })];
   await ada.call(taskApi.complete, { params: done });
   await inDatabase((work) => work.announce('personLeft', { userId: ada.id, branchIds: null }));
-  expect(await hq.call(taskApi.read, { params: open })).toMatchObject({ assigneeId: null, history: [{ kind: 'released' }] });
+  expect(await hq.call(taskApi.read, { params: open })).toMatchObject({
+    assigneeId: null,
+    history: [{ kind: 'released' }],
+  });
   expect(await hq.call(taskApi.read, { params: done })).toMatchObject({ assigneeId: ada.id });
   expect(await heard(manager)).toEqual(['1 task to hand out']);
 });
