@@ -19,7 +19,7 @@ interface Fixtures {
 }
 
 // The browser reports these whenever a journey goes offline or is refused on purpose.
-const NETWORK_NOISE = /Failed to load resource|WebSocket connection/;
+const NETWORK_NOISE = /Failed to load resource|WebSocket connection|error occurred when fetching the script/;
 
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
