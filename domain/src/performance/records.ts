@@ -149,3 +149,5 @@ export type Effect =
   | { state: 'unmeasured' }
   | { state: 'early'; measure: Measure; readyOn: CalendarDate }
   | ({ state: 'ready'; measure: Measure; before: Period; after: Period; sentTo: number } & Comparison);
+
+export type ReadyEffect = Extract<Effect, { state: 'ready' }>;

@@ -5,7 +5,7 @@ import { shownChange } from '@branchline/domain/performance/change';
 import type { GroupReadings } from '@branchline/domain/performance/effect';
 import { measureName, type Measure } from '@branchline/domain/performance/measure';
 import { periodName } from '@branchline/domain/performance/period';
-import type { Effect } from '@branchline/domain/performance/records';
+import type { ReadyEffect } from '@branchline/domain/performance/records';
 import { formatChange, formatValue } from '@branchline/domain/performance/wording';
 import type { ReactElement } from 'react';
 import { Figure } from '@/components/ui/figure';
@@ -13,6 +13,8 @@ import { Column, Row } from '@/components/ui/flex';
 import { Panel } from '@/components/ui/panel';
 import { Words } from '@/components/ui/words';
 import { useRead } from '@/src/lib/api/use-read';
+import { ExportButton } from './components/export-button';
+import { EFFECT_GROUPS, effectSheet } from './sheets';
 
 const branchCount = (count: number): string => countOf(count, 'branch', 'branches');
 
@@ -40,7 +42,7 @@ function Group({ title, measure, group }: { title: string; measure: Measure; gro
   );
 }
 
-function Outcome({ effect }: { effect: Extract<Effect, { state: 'ready' }> }): ReactElement {
+function Outcome({ effect }: { effect: ReadyEffect }): ReactElement {
   const { measure, assigned, similar, matched, sentTo } = effect;
   if (!assigned) return <Words tone="soft">No data: no branch that got this has records both before and after.</Words>;
   const notes = [
@@ -51,9 +53,9 @@ function Outcome({ effect }: { effect: Extract<Effect, { state: 'ready' }> }): R
   ];
   return (
     <Column gap="md">
-      <Group title="Got this task" measure={measure} group={assigned} />
+      <Group title={EFFECT_GROUPS.assigned} measure={measure} group={assigned} />
       {similar ? (
-        <Group title="Started similar, did not get it" measure={measure} group={similar} />
+        <Group title={EFFECT_GROUPS.similar} measure={measure} group={similar} />
       ) : (
         <Words tone="soft">Too few other branches started at a similar level to compare with.</Words>
       )}
@@ -69,7 +71,15 @@ export function DidItWorkPanel({ assignmentId }: { assignmentId: string }): Reac
   const effect = useRead(performanceApi.effect, { params: { id: assignmentId } }).data;
   if (!effect || effect.state === 'unmeasured') return null;
   return (
-    <Panel title="Did it work?">
+    <Panel
+      title="Did it work?"
+      aside={
+        effect.state === 'ready' &&
+        effect.assigned && (
+          <ExportButton name={['did it work', measureName(effect.measure)]} sheet={() => effectSheet(effect)} />
+        )
+      }
+    >
       <Words tone="soft">{measureName(effect.measure)}</Words>
       {effect.state === 'early' ? (
         <Words>Too early to tell. Before and after show here from {formatDate(effect.readyOn)}.</Words>

@@ -1,11 +1,19 @@
 import type { Cell } from '@branchline/domain/core/csv';
 import { formatHour, WEEKDAY_NAMES } from '@branchline/domain/core/format';
-import { shownChange, toOneDecimal as rounded } from '@branchline/domain/performance/change';
-import { METRIC_NAMES, METRICS, type Metric } from '@branchline/domain/performance/measure';
-import type { BranchFigures, Peers, PersonFigures, Ranking, Scorecard } from '@branchline/domain/performance/records';
+import { shownChange, toOneDecimal as rounded, type Change } from '@branchline/domain/performance/change';
+import type { GroupReadings } from '@branchline/domain/performance/effect';
+import { measureName, METRIC_NAMES, METRICS, type Metric } from '@branchline/domain/performance/measure';
+import type {
+  BranchFigures,
+  Peers,
+  PersonFigures,
+  Ranking,
+  ReadyEffect,
+  Scorecard,
+} from '@branchline/domain/performance/records';
 import { percentOf, targetOf, valueOf } from '@branchline/domain/performance/score';
 import type { StaffingCell } from '@branchline/domain/performance/staffing';
-import { countText } from '@branchline/domain/performance/wording';
+import { causeName, countText } from '@branchline/domain/performance/wording';
 
 // The tables that a screen holds in full. They are exported from the device, so that works offline too.
 
@@ -43,6 +51,36 @@ export function scorecardSheet(card: Scorecard): Sheet {
       ]),
       ...BESIDE.map(([name, now, before]) => [name, ...movement(now(card), before(card)), null, null, null]),
     ],
+  ];
+}
+
+export const changeSheet = ({ current, previous }: Scorecard, { lines, shown }: Change): Sheet => [
+  ['Cause', 'Value', 'Previous period', 'Points of score'],
+  [
+    ...lines.map(({ cause, shown: points }) => [
+      causeName(cause),
+      ...[current, previous].map(({ parts }) => (cause === 'mix' ? null : rounded(parts[cause]))),
+      points,
+    ]),
+    [METRIC_NAMES.score, rounded(current.score), rounded(previous.score), shown],
+  ],
+];
+
+export const EFFECT_GROUPS = { assigned: 'Got this task', similar: 'Started similar, did not get it' };
+
+export function effectSheet(effect: ReadyEffect): Sheet {
+  const row = (name: string, { branches, before, after }: GroupReadings): Cell[] => [
+    ...[name, measureName(effect.measure), branches],
+    ...[rounded(before.value), rounded(after.value), shownChange(after.value, before.value)],
+    ...[before.records, after.records],
+    ...[effect.before.from, effect.before.to, effect.after.from, effect.after.to],
+  ];
+  return [
+    [
+      ...['Group', 'Measure', 'Branches', 'Before', 'After', 'Change', 'Records before', 'Records after'],
+      ...['Before from', 'Before to', 'After from', 'After to'],
+    ],
+    (['assigned', 'similar'] as const).flatMap((key) => (effect[key] ? [row(EFFECT_GROUPS[key], effect[key])] : [])),
   ];
 }
 

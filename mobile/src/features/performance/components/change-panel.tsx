@@ -9,7 +9,9 @@ import { Panel } from '@/components/ui/panel';
 import { Words } from '@/components/ui/words';
 import { color, tint } from '@/src/lib/theme';
 import { openRecords } from '../actions';
+import { changeSheet } from '../sheets';
 import { ChangeTag, toneOfChange } from './change-tag';
+import { ExportButton } from './export-button';
 
 const HALF = 30;
 
@@ -45,9 +47,12 @@ export function ChangePanel({ card }: { card: Scorecard }): ReactElement | null 
       testID="change"
       aside={
         change && (
-          <Words variant="caption" tone="soft">
-            {formatScore(previous.score)} to {formatScore(current.score)}
-          </Words>
+          <Row gap="xs">
+            <Words variant="caption" tone="soft">
+              {formatScore(previous.score)} to {formatScore(current.score)}
+            </Words>
+            <ExportButton name={[card.name, 'change']} sheet={() => changeSheet(card, change)} />
+          </Row>
         )
       }
     >
