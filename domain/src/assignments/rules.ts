@@ -46,7 +46,7 @@ export function draftAssignment(
 
 type Redo = Pick<StoredTask, 'id' | 'redoOfId' | 'lateBefore' | 'date' | 'dueAt' | 'description' | 'steps'> &
   Pick<StoredTask, 'branchId' | 'assignmentId' | 'title' | 'priority' | 'countedOn' | 'createdBy'> &
-  Pick<StoredTask, 'referenceKeys' | 'proofRequired' | 'approvalRequired'>;
+  Pick<StoredTask, 'referenceKeys' | 'proofRequired' | 'approvalRequired' | 'unscored'>;
 
 /** The task that replaces work which was sent back: the same steps afresh, under the reviewer's note. */
 export function redoOf(attempt: StoredTask, { note, due }: { note: string; due: LocalDue }, timeZone: string): Redo {
@@ -59,6 +59,7 @@ export function redoOf(attempt: StoredTask, { note, due }: { note: string; due: 
     ...{ referenceKeys, proofRequired, approvalRequired },
     redoOfId: attempt.id,
     lateBefore: !isOnTime(attempt),
+    unscored: attempt.unscored || attempt.createdAt > attempt.dueAt,
     date: due.date,
     dueAt: instantAt(due.date, due.time, timeZone),
     description: `Sent back: ${note}\n\n${attempt.description}`.trim(),

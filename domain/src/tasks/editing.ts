@@ -68,6 +68,7 @@ export function draftTask(id: string, input: NewTask, timeZone: string, { by, at
     redoId: null,
     redoOfId: null,
     lateBefore: false,
+    unscored: false,
     createdBy: by,
     createdAt: at,
   };

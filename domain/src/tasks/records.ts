@@ -54,6 +54,8 @@ export interface StoredTask {
   redoOfId: string | null;
   /** On a redo: an earlier attempt was late, so this one cannot be on time. */
   lateBefore: boolean;
+  /** On a redo: the first attempt was created after its own due time, so scores leave this one out too. */
+  unscored: boolean;
   /** The day it counts for in scores: its own date, or for a redo that of the first attempt. */
   countedOn: CalendarDate;
   createdBy: string | null;

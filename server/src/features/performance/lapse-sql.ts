@@ -10,9 +10,12 @@ type Fragment = RawBuilder<unknown>;
 export const within = (column: string, { from, to }: Period): Fragment =>
   sql`${sql.ref(column)} between ${from} and ${to}`;
 
+/** A task that could have been finished on time. */
+export const taskScored = sql`tasks.counted and tasks.created_at <= tasks.due_at and not tasks.unscored`;
+
 /** A task that is done or past due. */
 export const taskDecided = (now: Instant): Fragment =>
-  sql`tasks.counted and tasks.created_at <= tasks.due_at and (tasks.done_at is not null or tasks.due_at < ${now})`;
+  sql`${taskScored} and (tasks.done_at is not null or tasks.due_at < ${now})`;
 
 export const taskMissed = sql`(tasks.done_at is null or tasks.done_at > tasks.due_at or tasks.late_before)`;
 

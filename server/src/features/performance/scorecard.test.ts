@@ -1,6 +1,8 @@
+import { assignmentApi } from '@branchline/domain/assignments/api';
 import { performanceApi as api } from '@branchline/domain/performance/api';
 import { PARTS } from '@branchline/domain/performance/measure';
 import { changeSentence } from '@branchline/domain/performance/wording';
+import { taskApi } from '@branchline/domain/tasks/api';
 import { beforeEach, expect, test } from 'vitest';
 import { newFranchise } from '#testing/franchise';
 import { scoreRecords } from '#testing/score-records';
@@ -92,6 +94,24 @@ test('a record counts only once its outcome is known', async () => {
   expect((await scorecard()).current.parts).toMatchObject({ tasksOnTime: 100, issuesOnTime: null });
   server.setTime('2026-06-03T12:00:00.001Z');
   expect((await scorecard()).current.parts).toMatchObject({ tasksOnTime: 50, issuesOnTime: 0 });
+});
+
+test('a task created after its due time stays out of the score, however often it is sent back', async () => {
+  const { add, hq, staff, branch, scorecard } = await oneBranch();
+  await add.tasks('2026-06-02', 1, 0);
+  server.setTime('2026-06-03T12:00:00.000Z');
+  const body = { branchId: branch.id, title: 'Mop', dueAt: '2026-06-03T09:00:00.000Z' };
+  let { id } = await hq.call(taskApi.create, { body });
+  const onlyTheOther = { tally: { tasksOnTime: { good: 1, total: 1 } }, lapses: { tasksOnTime: 0 } };
+  for (const date of ['2026-06-04', '2026-06-05']) {
+    await staff.call(taskApi.complete, { params: { id }, body: {} });
+    expect(await scorecard()).toMatchObject(onlyTheOther);
+    const due = { date, time: '12:00' };
+    ({ id } = await hq.call(assignmentApi.sendBack, { params: { id }, body: { note: 'Again', due } }));
+    expect(await scorecard()).toMatchObject(onlyTheOther);
+  }
+  server.setTime('2026-06-06T12:00:00.000Z');
+  expect(await scorecard()).toMatchObject(onlyTheOther);
 });
 
 test('new weights and targets apply to the past too, and only HQ sets them', async () => {

@@ -4,7 +4,7 @@ import { EMPTY_TALLY, type Tally } from '@branchline/domain/performance/score';
 import type { ScoreSettings } from '@branchline/domain/performance/settings';
 import { sql } from 'kysely';
 import type { OrgWork } from '#server/platform/work';
-import { fixBy } from './lapse-sql';
+import { fixBy, taskScored } from './lapse-sql';
 
 /** A branch's tally for the period at an index of those asked for. */
 export type Tallies = (branchId: string, slot: number) => Tally;
@@ -75,8 +75,8 @@ export async function readTallies(
         select slot, branch_id, -tasks, 0, 0, 0, -issues, 0, -shifts, 0, 0
         from (
           select branch_id, counted_on as date, count(*)::int as tasks, 0 as issues, 0 as shifts from tasks
-          where ${wanted} and counted and done_at is null and due_at >= ${now}
-            and created_at <= due_at and counted_on ${spanned}
+          where ${wanted} and ${taskScored} and done_at is null and due_at >= ${now}
+            and counted_on ${spanned}
           group by branch_id, counted_on
           union all
           select branch_id, date, 0, 1, 0 from issues

@@ -31,6 +31,7 @@ export const tasks = `
     redo_id uuid,
     redo_of_id uuid,
     late_before boolean not null default false,
+    unscored boolean not null default false,
     counted_on date not null,
     counted boolean not null generated always as
       (redo_id is null and (done_at is not null or (cancelled_at is null and excused_at is null))) stored,
@@ -39,7 +40,8 @@ export const tasks = `
     edited jsonb not null default '{}'
   );
   create index tasks_by_plan on tasks (branch_id, date);
-  create index tasks_by_assignment on tasks (assignment_id) where assignment_id is not null;
+  -- A repeating assignment is tracked one day at a time.
+  create index tasks_by_assignment on tasks (assignment_id, counted_on) where assignment_id is not null;
   create index tasks_unfinished on tasks (org_id, due_at) where counted and done_at is null;
   create index tasks_by_org on tasks (org_id, date);
   create index tasks_assigned_open on tasks (org_id, branch_id) where template_id is null and counted and done_at is null;

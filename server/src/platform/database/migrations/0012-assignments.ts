@@ -44,9 +44,6 @@ export const assignments = `
   );
 
   create index tasks_assigned_at_branch on tasks (branch_id, assignment_id) where assignment_id is not null;
-  -- A repeat is tracked one day at a time.
-  drop index tasks_by_assignment;
-  create index tasks_by_assignment on tasks (assignment_id, counted_on) where assignment_id is not null;
 
   ${isolate('assignments', 'task_chases')}
 `;

@@ -17,7 +17,7 @@ const SOURCES: Source[] = [
   {
     table: 'tasks',
     date: 'counted_on',
-    counts: 'counted and created_at <= due_at',
+    counts: 'counted and created_at <= due_at and not unscored',
     adds: { tasks: '1', tasks_on_time: '(done_at <= due_at and not late_before)::int' },
   },
   {

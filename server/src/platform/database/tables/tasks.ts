@@ -11,7 +11,8 @@ type Defaulted =
   | 'proofRequired'
   | 'proofKeys'
   | 'approvalRequired'
-  | 'lateBefore';
+  | 'lateBefore'
+  | 'unscored';
 
 declare module '../table' {
   interface Tables {
