@@ -8,8 +8,8 @@ import type { ReactElement } from 'react';
 import { Page } from '@/components/layout/page';
 import { NothingYet, NotLoaded } from '@/components/ui/read-states';
 import { useNow } from '@/hooks/use-now';
-import { BranchSwitch } from '@/src/features/tasks/components/branch-switch';
 import { useActor } from '@/src/lib/session';
+import { BranchSwitch } from './branch-switch';
 import { useBranches, useWorkingBranch } from './use-branches';
 
 export interface BranchDay {

@@ -5,17 +5,17 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { PeriodStepper } from '@/components/form/period-stepper';
 import { ListPage } from '@/components/layout/list-page';
 import { GlyphButton } from '@/components/ui/glyph-button';
 import { useNow } from '@/hooks/use-now';
+import { BranchSwitch } from '@/src/features/branches/branch-switch';
 import { useBranches, useWorkingBranch } from '@/src/features/branches/use-branches';
-import { BranchSwitch } from '@/src/features/tasks/components/branch-switch';
 import { NoBranchPage } from '@/src/features/tasks/components/no-branch';
 import { PlanProgress } from '@/src/features/tasks/components/plan-progress';
 import { TaskFormSheet } from '@/src/features/tasks/components/task-form-sheet';
 import { usePlan } from '@/src/features/tasks/use-tasks';
 import { useActor } from '@/src/lib/session';
-import { DayStepper } from './components/day-stepper';
 import { PlannedTask } from './components/planned-task';
 
 function BranchPlan({ branchId, day }: { branchId: string; day?: string }): ReactElement {
@@ -48,7 +48,7 @@ function BranchPlan({ branchId, day }: { branchId: string; day?: string }): Reac
       }
       header={
         <>
-          <DayStepper date={date} today={today} onChange={(next) => router.setParams({ date: next })} />
+          <PeriodStepper unit="day" date={date} today={today} onChange={(next) => router.setParams({ date: next })} />
           {tasks.length > 0 ? (
             <PlanProgress title={plan.data?.closed ? 'Closed all day' : 'Progress'} tasks={tasks} />
           ) : null}

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
-import { ActionButton } from '@/components/ui/action-button';
 import { LineItem } from '@/components/ui/line-item';
-import { Panel } from '@/components/ui/panel';
+import { LinkPanel } from '@/components/ui/link-panel';
 import { Loaded } from '@/components/ui/read-states';
 import { Words } from '@/components/ui/words';
 import { useOwnShifts } from './use-own-shifts';
@@ -11,9 +10,8 @@ import { useOwnShifts } from './use-own-shifts';
 /** The user's next three shifts. */
 export function NextShiftsPanel(): ReactElement {
   const { read, shifts } = useOwnShifts();
-  const seeAll = <ActionButton label="All shifts" variant="link" compact onPress={() => router.push('/shifts/mine')} />;
   return (
-    <Panel title="Next shifts" aside={shifts.length > 0 && seeAll}>
+    <LinkPanel title="Next shifts" link={{ label: 'All shifts', onPress: () => router.push('/shifts/mine') }}>
       <Loaded read={read}>
         {() =>
           shifts.length === 0 ? (
@@ -25,6 +23,6 @@ export function NextShiftsPanel(): ReactElement {
           )
         }
       </Loaded>
-    </Panel>
+    </LinkPanel>
   );
 }

@@ -1,10 +1,10 @@
 import { hasRole, LEADS } from '@branchline/domain/accounts/roles';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { BranchSwitch } from '@/src/features/branches/branch-switch';
 import { useBranches, useWorkingBranch } from '@/src/features/branches/use-branches';
 import { useActor } from '@/src/lib/session';
 import { BranchAgenda } from './components/branch-agenda';
-import { BranchSwitch } from './components/branch-switch';
 import { NoBranchPage } from './components/no-branch';
 import { OversightList } from './components/oversight-list';
 import { AssignButton } from './components/work-links';

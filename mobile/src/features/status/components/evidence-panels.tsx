@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/flex';
 import { LineItem } from '@/components/ui/line-item';
+import { LinkPanel } from '@/components/ui/link-panel';
 import { Meter } from '@/components/ui/meter';
 import { Pill } from '@/components/ui/pill';
 import { Tappable } from '@/components/ui/tappable';
@@ -17,7 +18,6 @@ import { HourBars } from '@/src/features/traffic/components/hour-bars';
 import { size, space, tint } from '@/src/lib/theme';
 import { openAtBranch } from '../branch-links';
 import { againstUsual } from '../row-words';
-import { RecordPanel } from './record-panel';
 
 type Props = { overview: BranchOverview };
 
@@ -35,7 +35,7 @@ function Headline({ value, detail }: { value: string; detail?: string }): ReactE
 export function PlanPanel({ overview: { row, plan } }: Props): ReactElement {
   const overdue = row.overdueTasks > 0 ? `, ${formatNumber(row.overdueTasks)} overdue` : '';
   return (
-    <RecordPanel title="Today’s plan" link={{ label: 'See plan', onPress: () => openAtBranch('/plan', row.id) }}>
+    <LinkPanel title="Today’s plan" link={{ label: 'See plan', onPress: () => openAtBranch('/plan', row.id) }}>
       {row.planPercent === null ? (
         <Words tone="soft">No tasks today.</Words>
       ) : (
@@ -44,14 +44,14 @@ export function PlanPanel({ overview: { row, plan } }: Props): ReactElement {
           <Meter percent={row.planPercent} label="Plan progress" tone={row.planPercent === 100 ? 'good' : 'accent'} />
         </>
       )}
-    </RecordPanel>
+    </LinkPanel>
   );
 }
 
 export function IssuesPanel({ overview: { row, issues }, now }: Props & { now: Instant }): ReactElement {
   const title = row.openIssues > 0 ? countOf(row.openIssues, 'open issue') : 'Open issues';
   return (
-    <RecordPanel title={title} link={{ label: 'All issues', onPress: () => openAtBranch('/issues', row.id) }}>
+    <LinkPanel title={title} link={{ label: 'All issues', onPress: () => openAtBranch('/issues', row.id) }}>
       {row.openIssues === 0 ? <Words tone="soft">Nothing is open.</Words> : null}
       {issues.map(({ id, title: name, severity, state, createdAt }) => (
         <LineItem
@@ -62,7 +62,7 @@ export function IssuesPanel({ overview: { row, issues }, now }: Props & { now: I
           onPress={() => router.push(`/issues/${id}`)}
         />
       ))}
-    </RecordPanel>
+    </LinkPanel>
   );
 }
 
@@ -73,7 +73,7 @@ export function AuditPanel({ overview: { row, audits, today } }: Props): ReactEl
     ? `${change > 0 ? 'up' : 'down'} ${Math.abs(change)} on the one before`
     : previous && 'same as the one before';
   return (
-    <RecordPanel title="Latest audit" link={{ label: 'All audits', onPress: () => openAtBranch('/audits', row.id) }}>
+    <LinkPanel title="Latest audit" link={{ label: 'All audits', onPress: () => openAtBranch('/audits', row.id) }}>
       {latest ? (
         <>
           <Headline value={formatAuditScore(latest.score)} detail={trend} />
@@ -115,14 +115,14 @@ export function AuditPanel({ overview: { row, audits, today } }: Props): ReactEl
           ))}
         </Row>
       ) : null}
-    </RecordPanel>
+    </LinkPanel>
   );
 }
 
 export function VisitorsPanel({ overview: { row, traffic } }: Props): ReactElement {
   const hasCounts = [...traffic.today, ...traffic.usual].some((count) => count !== null);
   return (
-    <RecordPanel title="Visitors today" link={{ label: 'Traffic', onPress: () => openAtBranch('/traffic', row.id) }}>
+    <LinkPanel title="Visitors today" link={{ label: 'Traffic', onPress: () => openAtBranch('/traffic', row.id) }}>
       {hasCounts ? (
         <>
           <Headline value={formatNumber(row.visitorsToday)} detail={againstUsual(row)?.concat(' by now')} />
@@ -131,7 +131,7 @@ export function VisitorsPanel({ overview: { row, traffic } }: Props): ReactEleme
       ) : (
         <Words tone="soft">No counts yet.</Words>
       )}
-    </RecordPanel>
+    </LinkPanel>
   );
 }
 

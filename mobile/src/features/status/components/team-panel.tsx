@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/ui/action-button';
 import { Initials } from '@/components/ui/initials';
 import { LineItem } from '@/components/ui/line-item';
+import { LinkPanel } from '@/components/ui/link-panel';
 import { Pill } from '@/components/ui/pill';
 import { Words } from '@/components/ui/words';
 import type { Tint } from '@/src/lib/theme';
 import { openAtBranch } from '../branch-links';
-import { RecordPanel } from './record-panel';
 
 function stateOf({ shift, inSince }: Presence, now: Instant): { label: string; tone: Tint } {
   if (inSince || !shift) return shift?.late ? { label: 'In, late', tone: 'caution' } : { label: 'In', tone: 'good' };
@@ -29,7 +29,7 @@ export function TeamPanel({
   const present = people.filter((person) => person.inSince).length;
   const rostered = people.filter(({ shift }) => shift && shift.start <= now && now < shift.end).length;
   return (
-    <RecordPanel title="Who is in" link={{ label: 'Shifts', onPress: () => openAtBranch('/shifts', branch.id) }}>
+    <LinkPanel title="Who is in" link={{ label: 'Shifts', onPress: () => openAtBranch('/shifts', branch.id) }}>
       <Words tone="soft">
         {people.length > 0 ? `${present} in, ${rostered} rostered now` : 'Nobody is in or rostered today.'}
       </Words>
@@ -52,6 +52,6 @@ export function TeamPanel({
         label="Clock times"
         onPress={() => openAtBranch('/clock/times', branch.id)}
       />
-    </RecordPanel>
+    </LinkPanel>
   );
 }

@@ -12,10 +12,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { LineItem } from '@/components/ui/line-item';
+import { LinkPanel } from '@/components/ui/link-panel';
 import { Loaded } from '@/components/ui/read-states';
 import { useRead } from '@/src/lib/api/use-read';
 import type { Tint } from '@/src/lib/theme';
-import { RecordPanel } from './record-panel';
 
 const LATEST_SHOWN = 5;
 const LOOKS: Record<TimelineEntry['kind'], { icon: LucideIcon; tone?: Tint }> = {
@@ -45,13 +45,13 @@ export function TimelineLine({ entry, timeZone, now }: Clock & { entry: Timeline
 export function TimelinePanel({ id, ...clock }: Clock & { id: string }): ReactElement {
   const read = useRead(statusApi.timeline, { params: { id }, query: { limit: LATEST_SHOWN } }, { branchId: id });
   return (
-    <RecordPanel
+    <LinkPanel
       title="Timeline"
       link={{ label: 'Whole timeline', onPress: () => router.push(`/branches/${id}/timeline`) }}
     >
       <Loaded read={read}>
         {({ items }) => items.map((entry) => <TimelineLine key={entry.id} entry={entry} {...clock} />)}
       </Loaded>
-    </RecordPanel>
+    </LinkPanel>
   );
 }

@@ -4,12 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row } from '@/components/ui/flex';
 import { GlyphButton } from '@/components/ui/glyph-button';
-import { Panel } from '@/components/ui/panel';
-import { Words } from '@/components/ui/words';
-import { color, corner, space } from '@/src/lib/theme';
+import { TileRow } from '@/components/ui/tile-row';
 
 const within = (path: string, branchId?: string): Href => (branchId ? `${path}?branchId=${branchId}` : path);
 
@@ -27,20 +23,5 @@ export function WorkLinks({ branchId }: { branchId?: string }): ReactElement {
     { label: 'Daily plan', icon: CalendarDays, onPress: () => openPlan(branchId) },
     { label: 'Schedules', icon: Repeat, onPress: () => router.push('/schedules') },
   ];
-  return (
-    <Row>
-      {links.map(({ label, icon: Icon, onPress }) => (
-        <Panel key={label} onPress={onPress} style={styles.tile}>
-          <Icon size={18} color={color.accent} />
-          <Words variant="captionStrong" centred>
-            {label}
-          </Words>
-        </Panel>
-      ))}
-    </Row>
-  );
+  return <TileRow tiles={links} />;
 }
-
-const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', gap: space.xs, padding: space.sm, borderRadius: corner.input },
-});

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { OptionList } from '@/components/form/option-list';
 import { Sheet } from '@/components/layout/sheet';
 import { GlyphButton } from '@/components/ui/glyph-button';
-import { useBranches } from '@/src/features/branches/use-branches';
+import { useBranches } from './use-branches';
 
 interface BranchSwitchProps {
   /** Empty stands for all branches. */
@@ -12,7 +12,7 @@ interface BranchSwitchProps {
   offerAll?: boolean;
 }
 
-/** A top-bar button that chooses whose tasks a screen shows. It is left out when there is no choice. */
+/** A top-bar button that chooses which branch a screen shows. It is left out when there is no choice. */
 export function BranchSwitch({ value, onChange, offerAll }: BranchSwitchProps): ReactElement | null {
   const [open, setOpen] = useState(false);
   const { branches } = useBranches();

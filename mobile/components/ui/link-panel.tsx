@@ -1,17 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '@/components/ui/action-button';
-import { Panel } from '@/components/ui/panel';
 import { space } from '@/src/lib/theme';
+import { ActionButton } from './action-button';
+import { Panel } from './panel';
 
-interface RecordPanelProps {
+interface LinkPanelProps {
   title: string;
   /** The way to the records behind the figures. */
   link: { label: string; onPress: () => void };
   children: ReactNode;
 }
 
-export function RecordPanel({ title, link, children }: RecordPanelProps): ReactElement {
+/**
+ * A card that sums up a list, with a link to all of it opposite the title.
+ * @example <LinkPanel title="Open issues" link={{ label: 'All issues', onPress: openIssues }}>…</LinkPanel>
+ */
+export function LinkPanel({ title, link, children }: LinkPanelProps): ReactElement {
   const aside = (
     <View style={styles.link}>
       <ActionButton compact variant="link" {...link} />
