@@ -5,7 +5,7 @@ import type { Colleague, EntryOptions, Organisation, Session, SignInMethods, Sig
 import { ROLES } from './roles';
 
 const email = emailAddress().required('Enter your email address');
-export const newPassword = secretText().required('Choose a password').min(8, 'Use at least 8 characters');
+const newPassword = secretText().required('Choose a password').min(8, 'Use at least 8 characters');
 
 export const accountApi = {
   options: endpoint<EntryOptions>()({
@@ -92,7 +92,7 @@ export const accountApi = {
   }),
 };
 
-export const SIGN_ON_DEVICES = ['browser', 'phone'] as const;
+const SIGN_ON_DEVICES = ['browser', 'phone'] as const;
 export type SignOnDevice = (typeof SIGN_ON_DEVICES)[number];
 export const PHONE_SIGN_ON_URL = 'branchline://sign-on';
 

@@ -55,8 +55,8 @@ export const sendBackSchema = object({
   due: dueSchema.required('Choose when it is due'),
 });
 
-export const ASSIGNMENT_VIEWS = ['all', 'open', 'mine', 'repeating'] as const;
-export const ASSIGNMENT_SORTS = ['newest', 'due', 'title'] as const;
+const ASSIGNMENT_VIEWS = ['all', 'open', 'mine', 'repeating'] as const;
+const ASSIGNMENT_SORTS = ['newest', 'due', 'title'] as const;
 
 const taskIdList = () => listOf(recordId().required(), LIMITS.targetBranches, 'tasks');
 const chosenTasks = { ...actionStamp, taskIds: taskIdList().required('Choose at least one task') };

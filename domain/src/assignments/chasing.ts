@@ -2,7 +2,7 @@ import type { NotificationRecord } from '../alerts/records';
 import { addTime, HOUR, MINUTE, type Instant } from '../core/time';
 
 export const REMINDER_LEAD = HOUR;
-export const ESCALATION_GAP = 30 * MINUTE;
+const ESCALATION_GAP = 30 * MINUTE;
 export const DUE_SOON = 'Due soon';
 
 /** Whether an alert is the server's reminder for one task, which a phone may have scheduled for itself. */

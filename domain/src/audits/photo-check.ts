@@ -1,11 +1,11 @@
 import { distinct, sumOf } from '../core/collections';
 import type { AuditItemResult, PhotoCheck } from './records';
 
-export const REVIEW_BELOW = 0.6;
+const REVIEW_BELOW = 0.6;
 const MISMATCH_BELOW = 0.2;
 
 /** Lets the model say "none of these": without them every photo would have to be some item. */
-export const UNRELATED_DESCRIPTIONS = [
+const UNRELATED_DESCRIPTIONS = [
   'a blank, dark or blurred picture',
   'a selfie',
   'a pet',

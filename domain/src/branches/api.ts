@@ -10,7 +10,7 @@ const openingWindow = object({
   start: wallTime().required('Enter the opening time'),
   end: wallTime().required('Enter the closing time'),
 });
-export const dayHoursField = listOf(openingWindow.required(), MOST_WINDOWS_A_DAY, 'periods a day').required();
+const dayHoursField = listOf(openingWindow.required(), MOST_WINDOWS_A_DAY, 'periods a day').required();
 const hoursField = array(dayHoursField)
   .typeError('Send seven lists of opening periods')
   .length(7, 'Give hours for seven days, Monday first')

@@ -5,7 +5,7 @@ import { oneOf, secretText } from '../core/fields';
 import type { Instant } from '../core/time';
 
 export type MediaKind = 'photo' | 'video';
-export const PHOTO_SIZES = ['thumb', 'full'] as const;
+const PHOTO_SIZES = ['thumb', 'full'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
 /** The code of the refusal of a key with no file behind it. A device that still has the file uploads it again. */

@@ -29,7 +29,7 @@ export interface Comparison {
 }
 
 /** With less than a week to look at, a weekday's measure would not have come round yet. */
-export const DAYS_BEFORE_EFFECT = 7;
+const DAYS_BEFORE_EFFECT = 7;
 const MATCHES_EACH = 5;
 
 /** The four weeks before it was sent, and up to four weeks after it was first due. */

@@ -10,7 +10,7 @@ import { nextWeekday, type StaffingCell } from './staffing';
 import { countText, formatValue } from './wording';
 
 /** The thresholds of every rule. Each has a least sample, so that chance alone seldom raises a finding. */
-export const RULES = {
+const RULES = {
   taskOnWeekday: { misses: 3, rate: 0.6, timesOtherDays: 2 },
   task: { misses: 5, rate: 0.3 },
   auditItem: { fails: 3, rate: 0.5 },

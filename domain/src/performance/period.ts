@@ -15,7 +15,7 @@ export interface PeriodChoice extends Partial<Period> {
 }
 
 export const USUAL_DAYS = 28;
-export const TREND_WINDOW_DAYS = 7;
+const TREND_WINDOW_DAYS = 7;
 
 export const lengthOf = ({ from, to }: Period): number => daysBetween(from, to) + 1;
 export const daysEnding = (to: CalendarDate, days: number): Period => ({ from: addDays(to, 1 - days), to });

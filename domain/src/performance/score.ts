@@ -17,7 +17,7 @@ export interface Result {
   records: number;
 }
 
-export const FEWEST_RECORDS_TO_RANK = 5;
+const FEWEST_RECORDS_TO_RANK = 5;
 export const EMPTY_TALLY: Tally = byPart(() => ({ good: 0, total: 0 }));
 
 export const percentOf = ({ good, total }: Count): number | null => (total === 0 ? null : (100 * good) / total);

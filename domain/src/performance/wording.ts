@@ -86,7 +86,7 @@ export function changeSentence({ shown, lines }: Change): string {
   return directionText(shown) + (causes.length > 0 ? `: ${causes.join(', ')}` : '');
 }
 
-export const hoursText = (hours: number): string =>
+const hoursText = (hours: number): string =>
   hours > 72 && hours % 24 === 0 ? countOf(hours / 24, 'day') : countOf(hours, 'hour');
 
 /** "How is this worked out?" for each part, with the branch's own numbers. */

@@ -1,6 +1,7 @@
 import { assignmentApi } from '@branchline/domain/assignments/api';
 import type { Assignment } from '@branchline/domain/assignments/records';
 import { branchesInTarget } from '@branchline/domain/branches/target';
+import { changedFields } from '@branchline/domain/core/changed-fields';
 import { invalidField } from '@branchline/domain/core/refusal';
 import { countOf } from '@branchline/domain/core/text';
 import { validated } from '@branchline/domain/core/validate';
@@ -21,7 +22,7 @@ import { flashMessage } from '@/src/lib/feedback';
 import { leaveScreen } from '@/src/lib/navigation';
 import { newId } from '@/src/lib/new-id';
 import { saveWrite } from '@/src/lib/queue/writes';
-import { changedFields, formSchema, toFormValues, toRequest, type FormValues } from './assignment-form';
+import { formSchema, toFormValues, toRequest, type FormValues } from './assignment-form';
 import { AddresseeField } from './components/addressee-field';
 import { DueFields, suggestedDue } from './components/due-fields';
 import { ExtraFields } from './components/extra-fields';

@@ -41,11 +41,3 @@ export function toFormValues(assignment: Assignment): FormValues {
     later: sendAt && { date: sendAt.date, time: sendAt.time },
   };
 }
-
-/** Only what differs, so that two people editing different fields both win. */
-export const changedFields = <Fields extends object>(before: Fields, after: Fields): Partial<Fields> =>
-  Object.fromEntries(
-    Object.entries(after).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field as keyof Fields]),
-    ),
-  ) as Partial<Fields>;

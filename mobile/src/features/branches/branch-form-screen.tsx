@@ -1,6 +1,7 @@
 import { hasRole, MANAGERS } from '@branchline/domain/accounts/roles';
 import { branchApi, branchSchema } from '@branchline/domain/branches/api';
 import type { Branch } from '@branchline/domain/branches/records';
+import { changedFields } from '@branchline/domain/core/changed-fields';
 import { timeZoneNames } from '@branchline/domain/core/time';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { InferType } from 'yup';
@@ -43,14 +44,6 @@ function valuesOf(branch?: Branch): Values {
     region: branch?.region ?? '',
   };
 }
-
-/** Only what was changed is sent, so that it cannot undo someone else's edit of another field. */
-const changedFields = (before: Values, after: Values): Partial<Values> =>
-  Object.fromEntries(
-    Object.entries(after).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field as keyof Values]),
-    ),
-  );
 
 function BranchForm({ branch }: { branch?: Branch }): ReactElement {
   const [initial] = useState(() => valuesOf(branch));

@@ -9,7 +9,7 @@ import { collectionOverlay } from '@/src/lib/queue/collection-overlay';
 import { isWriteTo, type QueuedWrite } from '@/src/lib/queue/queued-write';
 
 type Checklists = Listing<ChecklistTemplate>;
-export const ACTIVE_CHECKLISTS = { query: { limit: LIMITS.pageSize } };
+const ACTIVE_CHECKLISTS = { query: { limit: LIMITS.pageSize } };
 
 const withWrites = collectionOverlay(checklistApi, ({ id, name, type, items }, write): ChecklistTemplate => ({
   id,

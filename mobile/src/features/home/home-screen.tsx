@@ -4,7 +4,7 @@ import { BranchScreen } from '@/src/features/status/branch-screen';
 import { useActor } from '@/src/lib/session';
 import { MyDayScreen } from './my-day-screen';
 
-export function HomeScreen(): ReactElement {
+export function RoleHomeScreen(): ReactElement {
   const { role, branchIds } = useActor();
   if (role === 'staff') return <MyDayScreen />;
   const [only] = branchIds;

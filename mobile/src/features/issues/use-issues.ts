@@ -11,11 +11,7 @@ import { cachedAnswers, usePagedRead, useRead, type Read } from '@/src/lib/api/u
 import { isWriteTo, type QueuedWrite } from '@/src/lib/queue/queued-write';
 
 /** Issues as they will be once this device's writes have synced, newest first. */
-export function withIssueWrites(
-  known: readonly Issue[],
-  writes: readonly QueuedWrite[],
-  { userId, zoneOf }: Writer,
-): Issue[] {
+function withIssueWrites(known: readonly Issue[], writes: readonly QueuedWrite[], { userId, zoneOf }: Writer): Issue[] {
   const issues = indexById(known);
   for (const write of writes) {
     const id = write.recordId ?? '';

@@ -1,8 +1,7 @@
-import { accountApi } from '@branchline/domain/accounts/api';
 import type { User } from '@branchline/domain/accounts/records';
 import { onlineManager } from '@tanstack/react-query';
+import { refreshAccount } from '@/src/features/accounts/account-actions';
 import { recoverPendingPhoto } from '@/src/features/media/capture';
-import { callApi } from '@/src/lib/api/http';
 import { onLive, openLiveSocket } from '@/src/lib/api/live-socket';
 import { markStale, queryClient, refreshReads } from '@/src/lib/api/query-client';
 import { openReadCache, type ReadCache } from '@/src/lib/api/read-cache';
@@ -11,7 +10,7 @@ import { backoff } from '@/src/lib/queue/lane';
 import { sendersFor } from '@/src/lib/queue/senders';
 import { NO_QUEUE, useQueue } from '@/src/lib/queue/use-queue';
 import { openWriteQueue, type WriteQueue } from '@/src/lib/queue/write-queue';
-import { keepAccount, useSession } from '@/src/lib/session';
+import { useSession } from '@/src/lib/session';
 import { cacheStore } from '@/src/lib/storage/cache-store';
 import { deviceStore } from '@/src/lib/storage/device-store';
 import { joinTabs } from '@/src/lib/storage/other-tabs';
@@ -44,7 +43,7 @@ function forgetOnNarrowerScope(cache: ReadCache): () => void {
   });
 }
 
-const refreshAccount = (): Promise<void> => callApi(accountApi.whoAmI).then(keepAccount, () => undefined);
+const tryRefreshAccount = (): Promise<void> => refreshAccount().catch(() => undefined);
 
 /** Opens one user's drafts, cache, queue and socket. It needs no network. Returns the function that closes them. */
 export async function openWorkspace(userId: string): Promise<() => Promise<void>> {
@@ -59,12 +58,12 @@ export async function openWorkspace(userId: string): Promise<() => Promise<void>
   const stops = [
     onLive('changed', (change) => {
       void refreshReads(change);
-      if (change.topics.includes('account')) void refreshAccount();
+      if (change.topics.includes('account')) void tryRefreshAccount();
     }),
     onLive('connect', () => {
       queue.wake();
       void markStale();
-      void refreshAccount().then(readAhead);
+      void tryRefreshAccount().then(readAhead);
     }),
     onlineManager.subscribe(queue.wake),
     forgetOnNarrowerScope(cache),

@@ -5,7 +5,7 @@ import { useRead, type Read } from '@/src/lib/api/use-read';
 import { isWriteTo, type QueuedWrite } from '@/src/lib/queue/queued-write';
 
 const NO_HOURS = Array<number | null>(24).fill(null);
-export const NO_TRAFFIC: DayTraffic = { hours: NO_HOURS, averages: NO_HOURS, peaks: [] };
+const NO_TRAFFIC: DayTraffic = { hours: NO_HOURS, averages: NO_HOURS, peaks: [] };
 
 export function useDayTraffic(branchId: string, date: CalendarDate): Read<DayTraffic> {
   const overlay = useCallback(
