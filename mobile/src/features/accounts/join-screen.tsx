@@ -62,8 +62,9 @@ export function JoinScreen(): ReactElement {
   const { data: invite, error } = useInvitePreview(token);
   const account = useSession((session) => session.account);
   if (!invite) {
+    const problem = token ? error?.message : 'This link is incomplete. Open the whole link from your invite.';
     return (
-      <GatePage title="Your invite" intro={error?.message ?? 'Looking it up.'}>
+      <GatePage title="Your invite" intro={problem ?? 'Looking it up.'}>
         {error ? <ActionButton label="Continue" onPress={goToStart} /> : <Waiting />}
       </GatePage>
     );

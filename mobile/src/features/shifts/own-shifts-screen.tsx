@@ -9,6 +9,8 @@ export function OwnShiftsScreen(): ReactElement {
   const { read, shifts } = useOwnShifts();
   return (
     <ListPage
+      // No row takes focus, so the list itself must, for a keyboard to scroll it.
+      listProps={{ tabIndex: 0 }}
       title="My shifts"
       read={read}
       items={shifts}

@@ -8,7 +8,7 @@ import { color, corner, tint } from '@/src/lib/theme';
 import { STAGE_TINTS } from '../stage-looks';
 
 const FINISHED: Stage[] = ['doneOnTime', 'doneLate', 'awaitingApproval'];
-const NEEDING_THE_SENDER: Stage[] = ['blocked', 'overdue', 'awaitingApproval'];
+const WORTH_NAMING: Stage[] = ['blocked', 'overdue', 'doneLate', 'awaitingApproval'];
 
 export const describeProgress = (counts: StageCounts): string =>
   `${formatNumber(counts.done)} of ${formatNumber(expectedOf(counts))} done`;
@@ -35,14 +35,14 @@ export function StageBar({ counts, thick }: { counts: StageCounts; thick?: boole
   );
 }
 
-/** The bar, over how many are done and how many need the sender. */
+/** The bar, over how many are done and how many were late or need the sender. */
 export function ProgressLine({ counts }: { counts: StageCounts }): ReactElement {
   return (
     <Column gap="xs">
       <StageBar counts={counts} />
       <Row wrap>
         <Words variant="captionStrong">{describeProgress(counts)}</Words>
-        {NEEDING_THE_SENDER.filter((stage) => counts[stage] > 0).map((stage) => (
+        {WORTH_NAMING.filter((stage) => counts[stage] > 0).map((stage) => (
           <Words key={stage} variant="caption" tone={STAGE_TINTS[stage]}>
             {formatNumber(counts[stage])} {STAGE_NAMES[stage].toLowerCase()}
           </Words>

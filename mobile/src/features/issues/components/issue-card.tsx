@@ -20,23 +20,23 @@ export function IssueCard({ issue, showBranch }: { issue: Issue; showBranch?: bo
   return (
     <Panel onPress={() => router.push(`/issues/${issue.id}`)} style={styles.card}>
       <Row top>
-        <Column gap="xs" grow>
+        <Column grow>
           <Words variant="strong" numberOfLines={2}>
             {issue.title}
-          </Words>
-          <Words variant="caption" tone="soft">
-            <Words variant="captionStrong" tone={severity.tone}>
-              {severity.label}
-            </Words>
-            {['', showBranch && nameOf(issue.branchId), issue.category, `${age} ago`]
-              .filter((part) => typeof part === 'string')
-              .join(' · ')}
           </Words>
         </Column>
         <Pill {...ISSUE_BADGES[issue.state]} dot />
       </Row>
+      <Words variant="caption" tone="soft">
+        <Words variant="captionStrong" tone={severity.tone}>
+          {severity.label}
+        </Words>
+        {['', showBranch && nameOf(issue.branchId), issue.category, `${age} ago`]
+          .filter((part) => typeof part === 'string')
+          .join(' · ')}
+      </Words>
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: space.md } });
+const styles = StyleSheet.create({ card: { gap: space.xs, paddingVertical: space.md } });

@@ -26,7 +26,7 @@ export function PlannedTask({ task, now }: { task: PlanTask; now: Instant }): Re
   const steps = liveSteps(task);
   const finish = lacksProof(task)
     ? { label: 'Add proof', icon: Camera, onPress: () => openTask(task) }
-    : { label: 'Done', icon: Check, onPress: () => markDone(task) };
+    : { label: 'Mark done', icon: Check, onPress: () => markDone(task) };
   return (
     <Panel style={styles.card}>
       <LineItem

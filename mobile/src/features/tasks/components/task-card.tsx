@@ -73,17 +73,19 @@ export function TaskSummary({ task, showBranch, compact }: TaskCardProps): React
   const line = [showBranch && nameOf(task.branchId), describeWhen(task, zoneOf(task.branchId), now)];
   return (
     <>
-      <Row top>
-        <Column gap="none" grow>
-          <Words variant="strong" numberOfLines={2}>
-            {task.title}
-          </Words>
-          <Words variant="caption" tone={late ? 'bad' : 'soft'}>
-            {[...line, late && describeLateness(task, now)].filter(Boolean).join(' · ')}
-          </Words>
-        </Column>
-        <Pill {...taskBadge(task, now)} dot />
-      </Row>
+      <Column gap="none">
+        <Row top>
+          <Column grow>
+            <Words variant="strong" numberOfLines={2}>
+              {task.title}
+            </Words>
+          </Column>
+          <Pill {...taskBadge(task, now)} dot />
+        </Row>
+        <Words variant="caption" tone={late ? 'bad' : 'soft'}>
+          {[...line, late && describeLateness(task, now)].filter(Boolean).join(' · ')}
+        </Words>
+      </Column>
       {!compact && isOpen(task) && task.blockedReason ? (
         <Words variant="caption" tone="caution" numberOfLines={2}>
           “{task.blockedReason}”
