@@ -28,7 +28,21 @@ async function goOffline(page: Page): Promise<void> {
   await expect(shown(page, 'Offline – changes will sync')).toBeVisible();
 }
 
-test('Check 4 and 5: a missing photo blocks Submit; then the score is 62.5 with one linked issue', async ({
+test('Check 4: a missing photo blocks Submit and highlights its item', async ({ open, franchise }) => {
+  const { auditor, params, read } = await startedAudit(franchise);
+  const page = await open(auditor, `/audits/${params.id}`);
+  await mark(page, 1, 'Pass');
+  await mark(page, 2, 'Fail');
+  await mark(page, 3, 'N/A');
+  await button(page, 'Submit audit').click();
+  await expect(shown(page, 'Not submitted: 1 item needs a photo')).toBeVisible();
+  await expect(item(page, 1)).toContainText('Add a photo');
+  await expectAccessible(page);
+  await snap(page, 'audit-blocked');
+  expect((await read()).state).toBe('draft');
+});
+
+test('Check 5: weights 5 pass, 3 fail and 2 n/a score 62.5, with one linked issue', async ({
   open,
   franchise,
 }) => {
@@ -66,11 +80,6 @@ test('Check 4 and 5: a missing photo blocks Submit; then the score is 62.5 with 
   await button(page, 'Note on item 2').click();
   await field(page, 'Note').fill('It reads 9 °C');
   await button(page, 'Done').click();
-  await button(page, 'Submit audit').click();
-  await expect(shown(page, 'Not submitted: 1 item needs a photo')).toBeVisible();
-  await expect(item(page, 1)).toContainText('Add a photo');
-  await expectAccessible(page);
-  await snap(page, 'audit-blocked');
 
   await photograph(page, 1, Buffer.from('This is not a picture'));
   await expect(shown(page, /not a photo|could not be read/)).toBeVisible();
