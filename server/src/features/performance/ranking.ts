@@ -56,10 +56,12 @@ export async function readTable(work: MemberWork, query: RankingQuery): Promise<
   const direction = query.lowestFirst ? -1 : 1;
   const standings = passing
     .flatMap(({ id }) => network.standings.get(id) ?? [])
-    .map((standing) => ({ standing, rank: rankOf(network, standing, by, 'current') }))
+    .map((standing) => ({
+ standing, rank: rankOf(network, standing, by, 'current'), isBlank: valueOf(standing.current, by) === null }))
     .sort(
       (a, b) =>
         Number(a.rank === null) - Number(b.rank === null) ||
+        Number(a.isBlank) - Number(b.isBlank) ||
         direction * ((a.rank ?? 0) - (b.rank ?? 0)) ||
         compareNames(a.standing.name, b.standing.name),
     )
