@@ -42,10 +42,7 @@ test('Check 4: a missing photo blocks Submit and highlights its item', async ({ 
   expect((await read()).state).toBe('draft');
 });
 
-test('Check 5: weights 5 pass, 3 fail and 2 n/a score 62.5, with one linked issue', async ({
-  open,
-  franchise,
-}) => {
+test('Check 5: weights 5 pass, 3 fail and 2 n/a score 62.5, with one linked issue', async ({ open, franchise }) => {
   const branch = await franchise.addBranch();
   const page = await open(franchise.hq, '/audits');
   await button(page, 'Start an audit').click();

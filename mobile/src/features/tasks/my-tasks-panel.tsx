@@ -1,4 +1,3 @@
-import { countOf } from '@branchline/domain/core/text';
 import { agendaGroup, compareByDue } from '@branchline/domain/tasks/agenda';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -29,7 +28,7 @@ function DueNow({ branchId }: { branchId: string }): ReactElement {
       (task) => isForMe(task, me) && ['overdue', 'today'].includes(agendaGroup(task, zoneOf(task.branchId), now) ?? ''),
     )
     .sort(compareByDue);
-  const label = due.length > MOST_SHOWN ? `See all ${countOf(due.length, 'task')}` : 'Open tasks';
+  const label = due.length > MOST_SHOWN ? `See ${due.length - MOST_SHOWN} more for today` : 'See all tasks';
   return (
     <Panel title="My tasks">
       <Loaded read={agenda}>

@@ -57,7 +57,10 @@ export async function readTable(work: MemberWork, query: RankingQuery): Promise<
   const standings = passing
     .flatMap(({ id }) => network.standings.get(id) ?? [])
     .map((standing) => ({
- standing, rank: rankOf(network, standing, by, 'current'), isBlank: valueOf(standing.current, by) === null }))
+      standing,
+      rank: rankOf(network, standing, by, 'current'),
+      isBlank: valueOf(standing.current, by) === null,
+    }))
     .sort(
       (a, b) =>
         Number(a.rank === null) - Number(b.rank === null) ||

@@ -24,7 +24,7 @@ const WARNING_TEXTS: Record<Warning, string> = {
   pastDue: 'Already past the due time',
   closed: 'Closed at that time',
   onLeave: 'Assignee on leave',
-  nobodyRostered: 'Nobody rostered',
+  nobodyRostered: 'Nobody rostered at that time',
   peakHour: 'In a peak hour',
   nobodyToNotify: 'Nobody to notify',
 };
@@ -87,7 +87,8 @@ export function ReadinessPanel({ form }: { form: AssignmentForm }): ReactElement
     const asked = new Set(moveBranchIds);
     const warned = distinct(moved.warnings.flatMap(({ kind, branchIds }) => (isMovable(kind) ? branchIds : [])));
     const stuck = warned.filter((id) => asked.has(id)).length;
-    if (stuck > 0) flashMessage(`No better time was found for ${countOf(stuck, 'branch', 'branches')}.`, 'caution');
+    const where = total === 1 ? '' : ` for ${countOf(stuck, 'branch', 'branches')}`;
+    if (stuck > 0) flashMessage(`No better time was found${where}. You can still send.`, 'caution');
   }
   function remedies(chosen: typeof warnings, close?: () => void): ReactElement {
     const all = distinct(chosen.flatMap((warning) => warning.branchIds));

@@ -1,5 +1,6 @@
 import { formatNumber } from '@branchline/domain/core/format';
 import { countOf } from '@branchline/domain/core/text';
+import { FEWEST_FOR_MEDIAN } from '@branchline/domain/performance/league';
 import { METRIC_NAMES } from '@branchline/domain/performance/measure';
 import type { Ranking } from '@branchline/domain/performance/records';
 import { formatValue } from '@branchline/domain/performance/wording';
@@ -26,8 +27,12 @@ export function RankingSummary({ ranking, filters, onSelectWeak }: RankingSummar
       </Words>
       <Row top>
         <Figure label="Branches" value={formatNumber(total)} />
-        <Figure label="Target" value={formatValue(by, target)} />
-        <Figure label="Network median" value={formatValue(by, median)} />
+        <Figure label="Target" value={formatValue(by, target)} detail={by === 'score' ? 'out of 100' : undefined} />
+        <Figure
+          label="Network median"
+          value={formatValue(by, median)}
+          detail={median === null ? `Needs ${FEWEST_FOR_MEDIAN} branches` : undefined}
+        />
       </Row>
       {belowTarget > 0 ? (
         <ActionButton

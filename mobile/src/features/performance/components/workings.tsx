@@ -1,5 +1,6 @@
 import { METRIC_NAMES } from '@branchline/domain/performance/measure';
 import type { Scorecard } from '@branchline/domain/performance/records';
+import { targetOf } from '@branchline/domain/performance/score';
 import { formatScore, formatValue, workings } from '@branchline/domain/performance/wording';
 import type { ReactElement } from 'react';
 import { Column, Row } from '@/components/ui/flex';
@@ -28,6 +29,10 @@ export function Workings({ card }: { card: Scorecard }): ReactElement {
         <Words variant="heading">Together</Words>
         <Words variant="heading">{formatScore(card.current.score)}</Words>
       </Row>
+      <Words tone="soft">
+        The target, {formatScore(targetOf(card.settings, 'score'))}, is the score with every part exactly on its own
+        target.
+      </Words>
       <Words variant="caption" tone="soft">
         Visitors and training stand beside the score, not in it. Work that syncs late counts for the day it was done.
       </Words>

@@ -67,7 +67,7 @@ export function RowHeadline({ row, now }: Pick<RowProps, 'row' | 'now'>): ReactE
       </Words>
       {more > 0 ? (
         <Words variant="caption" tone="soft" aria-label={`and ${more} more`} style={styles.more}>
-          +{more}
+          +{more} more
         </Words>
       ) : null}
     </Row>
