@@ -1,12 +1,10 @@
 import { accountApi } from '@branchline/domain/accounts/api';
 import { inviteApi } from '@branchline/domain/people/api';
 import { router } from 'expo-router';
+import { refreshAccount } from '@/src/lib/api/account';
 import { callApi } from '@/src/lib/api/http';
 import { forgetLastScreen } from '@/src/lib/place/destination';
-import { forgetSession, keepAccount, useSession } from '@/src/lib/session';
-
-/** Takes up the server's view of the name, role, branches and organisation. */
-export const refreshAccount = (): Promise<void> => callApi(accountApi.whoAmI).then(keepAccount);
+import { forgetSession, useSession } from '@/src/lib/session';
 
 export async function acceptInvite(token: string): Promise<void> {
   await callApi(inviteApi.accept, { body: { token } });

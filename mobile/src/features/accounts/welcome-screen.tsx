@@ -7,10 +7,11 @@ import { useDraftForm } from '@/components/form/use-draft-form';
 import { GatePage } from '@/components/layout/gate-page';
 import { ActionButton } from '@/components/ui/action-button';
 import { Segments } from '@/components/ui/segments';
+import { refreshAccount } from '@/src/lib/api/account';
 import { callApi } from '@/src/lib/api/http';
 import { newId } from '@/src/lib/new-id';
 import { useSession } from '@/src/lib/session';
-import { acceptInvite, refreshAccount, signOut } from './account-actions';
+import { acceptInvite, signOut } from './account-actions';
 import { CardSubmit } from './components/card-submit';
 
 const PATHS = [

@@ -82,7 +82,8 @@ test("a queue survives a cold start offline and a sign-out, and is never the nex
   const branch = await addBranch();
   const [ayla, deniz] = [await addPerson('staff', [branch]), await addPerson('staff', [branch])];
   let close = await signIn(ayla);
-  await eventually(async () => expect(await cacheStore.keys('')).toHaveLength(2));
+  const stored = async () => (await Promise.all((await cacheStore.keys('')).map(cacheStore.get))).join();
+  await eventually(async () => expect(await stored()).toContain(branchApi.directory.path));
   onlineManager.setOnline(false);
   for (const title of ['Freezer', 'Oven']) {
     const body = { branchId: branch.id, title, category: 'Equipment', severity: 1 };

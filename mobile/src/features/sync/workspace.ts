@@ -1,6 +1,6 @@
 import type { User } from '@branchline/domain/accounts/records';
 import { onlineManager } from '@tanstack/react-query';
-import { refreshAccount } from '@/src/features/accounts/account-actions';
+import { refreshAccount } from '@/src/lib/api/account';
 import { recoverPendingPhoto } from '@/src/features/media/capture';
 import { onLive, openLiveSocket } from '@/src/lib/api/live-socket';
 import { markStale, queryClient, refreshReads } from '@/src/lib/api/query-client';
