@@ -72,6 +72,7 @@ export function ListPage<Item>(props: ListPageProps<Item>): ReactElement {
       ) : null}
       <FlashList
         ref={listRef}
+        tabIndex={0}
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => renderItem(item, index)}
