@@ -1,5 +1,6 @@
 import type { StoredTask } from '@branchline/domain/tasks/records';
 import { sql } from 'kysely';
+import { snakeCase } from '#server/platform/database/bulk';
 import { recordStore } from '#server/platform/records/record-store';
 import type { OrgWork } from '#server/platform/work';
 
@@ -11,7 +12,6 @@ export async function updateTasks(
   rows: readonly (Partial<StoredTask> & { id: string })[],
 ): Promise<void> {
   if (!rows[0]) return;
-  const snakeCase = (field: string): string => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
   const names = Object.keys(rows[0]).map((field) => [field, snakeCase(field)] as const);
   const payload = rows.map((row) =>
     Object.fromEntries(names.map(([field, column]) => [column, row[field as keyof typeof row]])),

@@ -11,7 +11,7 @@ export type BulkRow<Table extends keyof Tables> = {
     : Insertable<Tables[Table]>[Column];
 };
 
-const snakeCase = (name: string): string => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+export const snakeCase = (name: string): string => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
 /**
  * Inserts any number of rows with one statement and one parameter. The first row names the columns.

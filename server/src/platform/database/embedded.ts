@@ -85,5 +85,5 @@ export async function startEmbeddedEngine(folder: string | null): Promise<Embedd
   const unlock = await lockFolder(folder);
   if ((await readdir(folder)).length === 0) await createDatabase(folder);
   const { openSocket, stop } = await startWorker(folder);
-  return { openSocket, stop: () => stop().then(unlock) };
+  return { openSocket, stop: () => stop().then(() => unlock()) };
 }
