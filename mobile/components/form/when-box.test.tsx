@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { SheetHost } from '@/components/layout/sheet';
 import { WhenBox } from './when-box';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -12,7 +13,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 test("the platform's picker gives the date on its own calendar", () => {
   const onChange = jest.fn();
   const picked = new Date(2026, 5, 4, 23, 30);
-  render(<WhenBox kind="date" label="From" value="2026-06-03" onChange={onChange} />);
+  render(<WhenBox kind="date" label="From" value="2026-06-03" onChange={onChange} />, { wrapper: SheetHost });
   fireEvent.press(screen.getByLabelText('From: Wed 3 Jun 2026'));
   if (Platform.OS === 'android') {
     DateTimePickerAndroid.open.mock.calls[0][0].onValueChange({}, picked);

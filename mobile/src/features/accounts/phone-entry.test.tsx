@@ -1,6 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { SheetHost } from '@/components/layout/sheet';
 import { callApi } from '@/src/lib/api/http';
 import { LAUNCH_HREF } from '@/src/lib/place/launch';
 import { useSession } from '@/src/lib/session';
@@ -13,7 +14,7 @@ jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('@/src/lib/api/http', () => ({ callApi: jest.fn() }));
 
 test('a server address is kept only once a Branchline server has answered there', async () => {
-  render(<ServerAddress />);
+  render(<ServerAddress />, { wrapper: SheetHost });
   fireEvent.press(screen.getByText('Server'));
   fireEvent.changeText(screen.getByLabelText('Server address'), 'ops.example.com/app/');
   callApi.mockResolvedValue('<html>');
